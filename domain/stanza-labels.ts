@@ -1,0 +1,91 @@
+import { parseNumeral } from './stanza-numbers';
+import { LABEL_WORDS, QUALIFIER_WORDS, type StanzaRole } from './stanza-vocabulary';
+
+export interface StanzaLabel {
+  /** The label as written, without brackets and closing punctuation. */
+  text: string;
+  role: StanzaRole;
+  /** Equal for labels that name the same kind of stanza, such as "Refrain" and "Ref". */
+  name: string;
+  /** Distinguishes stanzas of one name: "2", "b" or "last". Empty if the label has none. */
+  index: string;
+}
+
+interface LabelMatch {
+  label: StanzaLabel;
+  remainder: string;
+}
+
+function indexByWord<Key extends string>(wordsByKey: Record<Key, string[]>): Map<string, Key> {
+  const keys = Object.keys(wordsByKey) as Key[];
+  return new Map(keys.flatMap((key) => wordsByKey[key].map((word) => [word.normalize(), key])));
+}
+
+function createAlternation(words: Map<string, string>): string {
+  return [...words.keys()].join('|').replaceAll('.', '\\.');
+}
+
+const ROLE_BY_WORD = indexByWord(LABEL_WORDS);
+const INDEX_BY_QUALIFIER = indexByWord(QUALIFIER_WORDS);
+
+const QUALIFIER = `(${createAlternation(INDEX_BY_QUALIFIER)})`;
+const WORD = `(${createAlternation(ROLE_BY_WORD)})`;
+const INDEX = String.raw`\.?( ?#?\p{Nd}{1,2}[a-f]?| ?\(\p{Nd}{1,2}\)| (?:[a-fа-д]|[ivx]{1,4})| ?[一二三四五])`;
+const REPEAT_COUNT = String.raw` ?(?:[x×] ?\d|\d ?[x×]|\([^()]{1,30}\))`;
+const LABEL = `((?:${QUALIFIER} )?${WORD}(?: ${QUALIFIER}|${INDEX})?(?:${REPEAT_COUNT})?)`;
+
+const LABEL_PATTERNS = [
+  // Alone on its line: "Chorus", "CHORUS 2:", "*Refrain*", "Ref. —"
+  String.raw`^[-–—*_ ]{0,4}${LABEL}[-–—*_\s.:;/…：。]*$`,
+  // In brackets: "[Chorus]", "(副) text"
+  String.raw`^[(\[<（【〔] ?${LABEL}[.:：]? ?[)\]>）】〕][.:：]?\s*`,
+  // Closed by a colon or full stop: "Refrain : text", "Ref.: text", "Cho.—text", "R/ text"
+  String.raw`^${LABEL}(?:\.?\s?[:：፦]|/?[.．。।።۔]|/)[-–—]*\s*`,
+].map((pattern) => new RegExp(pattern, 'iu'));
+
+function normalizeIndex(writtenIndex: string): string {
+  const index = writtenIndex.replace(/[ #()]/g, '');
+  return String(parseNumeral(index.toUpperCase()) || index.toLowerCase());
+}
+
+/** Returns the label that opens `line`, or null if the line is lyrics, as "Chorus of angels" is. */
+export function matchLabel(line: string): LabelMatch | null {
+  for (const pattern of LABEL_PATTERNS) {
+    const match = pattern.exec(line);
+    if (!match) continue;
+
+    const [heading, text = '', leadingQualifier, writtenWord = '', trailingQualifier, index] =
+      match;
+    const word = writtenWord.toLowerCase();
+    const role = ROLE_BY_WORD.get(word) ?? 'other';
+    const qualifier = (leadingQualifier ?? trailingQualifier ?? '').toLowerCase();
+    return {
+      label: {
+        text,
+        role,
+        name: role === 'other' ? word : role,
+        index: index ? normalizeIndex(index) : (INDEX_BY_QUALIFIER.get(qualifier) ?? ''),
+      },
+      remainder: line.slice(heading.length),
+    };
+  }
+  return null;
+}
+
+/**
+ * Returns the stanza that `cue`, a label without lines, asks to be sung: the latest of `stanzas`
+ * that it names. Where the stanzas' own labels have no index, "Chorus 2" names the second.
+ */
+export function findCuedStanza<Candidate extends { label: StanzaLabel | null; lines: string[] }>(
+  cue: StanzaLabel,
+  stanzas: Candidate[]
+): Candidate | undefined {
+  const candidates = stanzas.filter(
+    ({ label, lines }) => label?.name === cue.name && lines.length > 0
+  );
+  if (!cue.index) return candidates.at(-1);
+  return (
+    candidates.filter(({ label }) => label?.index === cue.index).at(-1) ??
+    candidates.filter(({ label }) => !label?.index)[Number(cue.index) - 1]
+  );
+}
