@@ -18,6 +18,7 @@ export function createObservable<Value>(initialValue: Value): MutableObservable<
       return () => listeners.delete(listener);
     },
     setValue(value) {
+      if (Object.is(value, currentValue)) return;
       currentValue = value;
       for (const listener of listeners) listener();
     },

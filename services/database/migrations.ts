@@ -30,6 +30,7 @@ export const MIGRATIONS = [
     language_id TEXT,
     sort_order INTEGER NOT NULL
   ) WITHOUT ROWID;
+  CREATE UNIQUE INDEX songbooks_by_order ON songbooks (sort_order, id);
 
   -- The *_key columns hold folded text, for sorting and matching.
   -- lyrics is last, so that reading the other columns never follows its overflow pages.

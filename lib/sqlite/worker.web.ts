@@ -1,0 +1,25 @@
+import initializeSqlite from '@sqlite.org/sqlite-wasm';
+import { expose, proxy } from 'comlink';
+import { createObservable } from '@/lib/observable';
+import { openOpfsBackend } from './opfs-backend.web';
+import type { SqlBackend } from './types';
+import { createMemoryFile, createWasmBackend } from './wasm-backend';
+
+const isTabHidden = createObservable(false);
+const sqliteModule = initializeSqlite();
+const opfsBackend = openOpfsBackend(sqliteModule, isTabHidden).catch(() => null);
+
+const workerApi = {
+  setTabHidden: isTabHidden.setValue,
+  isPersistent: async () => (await opfsBackend) !== null,
+  async getBackend(): Promise<SqlBackend> {
+    const sqlite3 = await sqliteModule;
+    return proxy(
+      (await opfsBackend) ?? createWasmBackend(sqlite3, createMemoryFile(sqlite3, '/hymns.db'))
+    );
+  },
+};
+
+export type SqliteWorkerApi = typeof workerApi;
+
+expose(workerApi);
