@@ -13,6 +13,7 @@ export interface IndexedHymn {
 const INDEX_FORMAT = 1;
 const INDEX_VERSION = `${INDEX_FORMAT}.${FOLD_VERSION}`;
 const REBUILD_BATCH_SIZE = 200;
+const SEARCH_TABLES = ['search_headings', 'search_lyrics'];
 
 // The tables store no text. Their input is already folded, so the tokenizer only splits on spaces.
 const FTS_OPTIONS = "content = '', contentless_delete = 1, tokenize = 'ascii'";
@@ -50,11 +51,18 @@ export async function removeFromSearchIndex(
   transaction: SqlExecutor,
   rowIds: number[]
 ): Promise<void> {
-  for (const table of ['search_headings', 'search_lyrics']) {
+  for (const table of SEARCH_TABLES) {
     await transaction.runStatement(
       `DELETE FROM ${table} WHERE rowid IN (SELECT value FROM json_each(?))`,
       [JSON.stringify(rowIds)]
     );
+  }
+}
+
+/** Merges the segments that a bulk load leaves, each of which costs a seek per queried word. */
+export async function optimizeSearchIndex(transaction: SqlExecutor): Promise<void> {
+  for (const table of SEARCH_TABLES) {
+    await transaction.runStatement(`INSERT INTO ${table} (${table}) VALUES ('optimize')`);
   }
 }
 
@@ -82,6 +90,7 @@ async function rebuildSearchIndex(transaction: SqlExecutor): Promise<void> {
     await addToSearchIndex(transaction, hymns);
     lastRowId = hymns.at(-1)?.rowId;
   }
+  await optimizeSearchIndex(transaction);
 }
 
 /** Creates the index, or rebuilds it and the hymns' folded keys if another version wrote them. */
