@@ -5,6 +5,9 @@ import { openOpfsBackend } from './opfs-backend.web';
 import type { SqlBackend } from './types';
 import { createMemoryFile, createWasmBackend } from './wasm-backend';
 
+// At each start SQLite warns that it cannot install its other OPFS VFS, which is not used here.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
+
 const isTabHidden = createObservable(false);
 const sqliteModule = initializeSqlite();
 const opfsBackend = openOpfsBackend(sqliteModule, isTabHidden).catch(() => null);

@@ -4,6 +4,7 @@ import { type Changes, formatVersionTag, type Meta } from '@/domain/sync-api';
 import type { Library } from '@/lib/api/library-api';
 import { insertRows } from '@/lib/sqlite/insert-rows';
 import type { SqlDatabase, SqlExecutor, SqlValue } from '@/lib/sqlite/types';
+import { optimizeSearchIndex } from '@/services/search/search-index';
 import { deleteAllHymns, deleteHymns, insertHymns } from './hymn-rows';
 
 async function replaceRows(
@@ -75,6 +76,7 @@ export function replaceLibraryCopy(
   return database.runTransaction(async (transaction) => {
     await deleteAllHymns(transaction);
     await insertHymns(transaction, library.hymns, onProgress);
+    await optimizeSearchIndex(transaction);
     await writeFilters(transaction, library.filters);
     await writeBoards(transaction, library.boards);
     await writeMeta(transaction, library.meta);

@@ -3,7 +3,10 @@ import { createSqlDatabase } from '@/lib/sqlite/sql-database';
 import type { SqlDatabase, SqliteDriver } from '@/lib/sqlite/types';
 import { createMemoryFile, createWasmBackend } from '@/lib/sqlite/wasm-backend';
 
-const sqliteModule = initializeSqlite();
+// SQLite logs each failed statement, and tests provoke failures.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn: () => undefined } });
+
+export const sqliteModule = initializeSqlite();
 let fileCount = 0;
 
 export interface MemoryDriver extends SqliteDriver {
