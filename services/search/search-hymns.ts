@@ -1,20 +1,53 @@
 import type { FilterSelection } from '@/domain/filters';
 import { foldText } from '@/domain/fold';
-import type { SqlExecutor } from '@/lib/sqlite/types';
-import type { SearchResponse, SearchResult } from './types';
+import type { SqlDatabase } from '@/lib/sqlite/types';
+import { searchCloseMatches } from './close-search';
+import {
+  searchCategories,
+  searchCredits,
+  searchLyrics,
+  searchSongbooks,
+  searchTitles,
+} from './exact-search';
+import { getFilterNames } from './filter-names';
+import { MAX_RESULT_COUNT } from './hymn-rows';
+import { searchByNumber } from './number-search';
+import type { SearchResponse } from './types';
 
+/** A pasted page is searched by its beginning. */
+const MAX_QUERY_LENGTH = 300;
+const MAX_WORD_COUNT = 24;
+const VERSE_NUMBER = /^\d{1,2}$/;
+
+/** In rank order. */
+const TEXT_STEPS = [
+  searchTitles,
+  searchSongbooks,
+  searchCategories,
+  searchCredits,
+  searchLyrics,
+  searchCloseMatches,
+];
+
+/** Returns the hymns that match `query` and `selection`, best first. Any string is a valid query. */
 export async function searchHymns(
-  database: SqlExecutor,
+  database: SqlDatabase,
   query: string,
   selection: FilterSelection
 ): Promise<SearchResponse> {
-  const rows = await database.queryRows<SearchResult>(
-    `SELECT hymns.id, abbr AS songbookAbbr, number, title, hymns.language_id AS languageId
-     FROM hymns JOIN songbooks ON songbooks.id = songbook_id
-     WHERE row_id IN (SELECT rowid FROM search_headings(?)) AND songbook_id = coalesce(?, songbook_id)
-     ORDER BY sort_order, number LIMIT 200`,
-    [`title : "${foldText(query)}" *`, selection.songbookId]
-  );
-  const match = { field: 'title' as const, isCloseMatch: false, titleRanges: [], snippet: null };
-  return { results: rows.map((row) => ({ ...row, ...match })), jump: null };
+  const queryStart = query.trimStart().slice(0, MAX_QUERY_LENGTH);
+  const phrase = foldText(queryStart).split(' ', MAX_WORD_COUNT).join(' ');
+  if (phrase === '') return { results: [], jump: null };
+
+  const names = await getFilterNames(database);
+  const scope = { database, selection, found: [] };
+  const { results, jump } = await searchByNumber(scope, queryStart, names.songbooks);
+  // "23" may mean the title "Psalm 23", but never a verse number or an author's dates.
+  const steps = results.length > 0 || VERSE_NUMBER.test(phrase) ? [searchTitles] : TEXT_STEPS;
+  for (const searchStep of steps) {
+    const limit = MAX_RESULT_COUNT - results.length;
+    if (limit === 0) break;
+    results.push(...(await searchStep({ ...scope, ...names, found: results, phrase, limit })));
+  }
+  return { results, jump };
 }

@@ -1,14 +1,9 @@
 import type { TextRange } from '@/domain/fold-ranges';
+import type { Snippet } from '@/domain/snippet';
 
 export type { TextRange };
 
 export type SearchField = 'title' | 'reference' | 'category' | 'credit' | 'lyrics';
-
-/** An excerpt of original text, on one line, with the ranges to highlight. */
-export interface Snippet {
-  text: string;
-  ranges: TextRange[];
-}
 
 export interface SearchResult {
   id: string;
