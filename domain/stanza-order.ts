@@ -1,6 +1,9 @@
 import { findCuedStanza, matchLabel } from './stanza-labels';
 import type { Stanza } from './stanzas';
 
+/** Bounds the arrangement, which would otherwise grow as verses times choruses. */
+const MAX_CHORUS_PARTS = 4;
+
 export type ArrangedStanza = Stanza & { isSung: boolean };
 
 interface ArrangementOptions {
@@ -40,9 +43,12 @@ function resolveCues(stanzas: Stanza[]): Stanza[] {
 
 /** Returns the consecutive choruses from `startIndex`, since a chorus may be in several parts. */
 function getChorusParts(stanzas: Stanza[], startIndex: number): Stanza[] {
-  let endIndex = startIndex;
-  while (stanzas[endIndex]?.kind === 'chorus') endIndex += 1;
-  return stanzas.slice(startIndex, endIndex).filter((stanza) => stanza.lines.length > 0);
+  const partsByText = new Map<string, Stanza>();
+  for (const stanza of stanzas.slice(startIndex, startIndex + MAX_CHORUS_PARTS)) {
+    if (stanza.kind !== 'chorus') break;
+    if (stanza.lines.length > 0) partsByText.set(stanza.lines.join('\n'), stanza);
+  }
+  return [...partsByText.values()];
 }
 
 /** Returns the stanzas between a verse and its chorus: pre-choruses and verses' second halves. */

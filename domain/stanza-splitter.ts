@@ -1,12 +1,15 @@
-import { findCuedStanza, matchLabel, type StanzaLabel } from './stanza-labels';
+import { isDialogue, removeBidiControls, splitBlocks } from './stanza-blocks';
+import {
+  findCuedStanza,
+  type LabelMatch,
+  matchLabel,
+  matchTrailingLabel,
+  type StanzaLabel,
+} from './stanza-labels';
 import { matchVerseNumber, type VerseNumber } from './stanza-numbers';
 
-const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
-/** Right-to-left text often has these around its numbers and labels. */
-const BIDI_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const LOWERCASE_START = /^\p{Ll}/u;
 const BRACKET_START = /^[([（]/;
-const TRAILING_BRACKETS = /[([（【][^()[\]（）【】]{1,30}[)\]）】]$/;
 /** A line such as "Children:" above a verse number. */
 const SINGER_HEADING = /^(.{1,30}?) ?[-–—:：]$/;
 
@@ -23,8 +26,13 @@ interface SplitterState {
   blockNumbers: Set<number | undefined>;
   /** The value of the latest verse number, or 0. */
   previousNumber: number;
-  /** What separates the next text from the last stanza; null if the text continues that stanza. */
-  separator: 'blank-line' | 'cue' | null;
+  /** True if a blank line or a cue separates the next text from the last stanza. */
+  isAfterBreak: boolean;
+  /** True if the last stanza opened after a break. A label that ends a block is always a cue. */
+  openedAfterBreak: boolean;
+  /** True once a blank line has come between a label and its own lines. */
+  hasDetachedLabels: boolean;
+  isDialogue: boolean;
 }
 
 /** Returns the number that the text gives `stanza`, as "2." or as "Verse 2", or 0 if none. */
@@ -32,22 +40,12 @@ export function getWrittenNumber({ number, label }: WrittenStanza): number {
   return number?.value ?? (label?.role === 'verse' ? Number(label.index) || 0 : 0);
 }
 
-function splitBlocks(lyrics: string): string[][] {
-  const blocks: string[][] = [[]];
-  for (const line of lyrics.split('\n')) {
-    if (VISIBLE_CHARACTER.test(line)) blocks.at(-1)?.push(line.trim());
-    else blocks.push([]);
-  }
-  return blocks;
-}
-
-function removeBidiControls(line: string): string {
-  return line.replace(BIDI_CONTROLS, '').trim();
-}
-
 function openStanza(state: SplitterState, fields: Partial<WrittenStanza>): void {
-  state.stanzas.push({ number: null, label: null, lines: [], ...fields });
-  state.separator = null;
+  const stanza = { number: null, label: null, lines: [], ...fields };
+  state.stanzas.push(stanza);
+  state.previousNumber = getWrittenNumber(stanza) || state.previousNumber;
+  state.openedAfterBreak = state.isAfterBreak;
+  state.isAfterBreak = false;
 }
 
 function isInSequence(state: SplitterState, value: number): boolean {
@@ -57,9 +55,9 @@ function isInSequence(state: SplitterState, value: number): boolean {
 }
 
 /** Removes the last stanza if it only names who sings the next verse, and returns it as a label. */
-function popSingerLabel({ stanzas, separator }: SplitterState): StanzaLabel | null {
+function popSingerLabel({ stanzas, isAfterBreak }: SplitterState): StanzaLabel | null {
   const last = stanzas.at(-1);
-  if (separator || last?.lines.length !== 1 || last.number || last.label) return null;
+  if (isAfterBreak || last?.lines.length !== 1 || last.number || last.label) return null;
   const text = SINGER_HEADING.exec(last.lines.join(''))?.[1];
   if (!text) return null;
   stanzas.pop();
@@ -75,16 +73,26 @@ function consumeNumber(state: SplitterState, line: string): string {
   if (last?.lines.length === 0 && getWrittenNumber(last) === number.value) return remainder;
 
   // Without a blank line, only the one missing number opens a verse. "(2)" there means "twice".
-  const opensVerse = state.separator
-    ? true
-    : number.value === state.previousNumber + 1 &&
-      !state.blockNumbers.has(number.value) &&
-      !BRACKET_START.test(line);
-  if (!opensVerse || (isAmbiguous && !isInSequence(state, number.value))) return line;
+  const isMissingNumber =
+    number.value === state.previousNumber + 1 &&
+    !state.blockNumbers.has(number.value) &&
+    !BRACKET_START.test(line);
+  if (!state.isAfterBreak && !isMissingNumber) return line;
+  if (isAmbiguous && !isInSequence(state, number.value)) return line;
 
   openStanza(state, { number, label: popSingerLabel(state) });
-  state.previousNumber = number.value;
   return remainder;
+}
+
+/** Tells whether `label` opens a stanza although no blank line separates it from `last`. */
+function interruptsStanza(last: WrittenStanza, line: string, { label, remainder }: LabelMatch) {
+  const namesSinger = label.role === 'verse' && !label.index;
+  const isSubheading = last.lines.length === 0 && last.label?.role === label.role;
+  // The end of a wrapped sentence, such as "coro." or "Tag.", resembles a label.
+  const isWrapped = LOWERCASE_START.test(line) || (label.role === 'other' && line.includes('.'));
+  // "(final) …" marks a line that replaces the one above it.
+  const isVariant = label.role !== 'chorus' && remainder !== '' && BRACKET_START.test(line);
+  return !(namesSinger || isSubheading || isWrapped || isVariant);
 }
 
 /** Opens or labels a stanza if `line` starts with a label. Returns the rest of the line. */
@@ -96,53 +104,45 @@ function consumeLabel(state: SplitterState, line: string): string {
 
   if (last?.lines.length === 0 && !last.label) {
     last.label = label;
-    state.separator = null;
+    state.isAfterBreak = false;
     return remainder;
   }
-  if (last && !state.separator) {
+  if (last && !state.isAfterBreak) {
     if (last.lines.length === 0 && last.label?.text === label.text) return remainder;
-    // The end of a wrapped sentence, such as "coro." or "Tag.", resembles a label.
-    const isWrapped = LOWERCASE_START.test(line) || (label.role !== 'chorus' && line.includes('.'));
-    if (isWrapped) return line;
-    // A second heading directly under a label, such as "Solo:", is part of that stanza.
-    if (last.lines.length === 0 && last.label?.role === 'chorus' && !label.index) return line;
-    if (last.lines.length === 0 && last.label?.role === label.role) return line;
+    if ((state.isDialogue && remainder) || !interruptsStanza(last, line, match)) return line;
   }
   openStanza(state, { label });
   return remainder;
 }
 
-/** Tells whether `line` belongs to `heading`, a stanza without lines from which it is separated. */
-function belongsToHeading(state: SplitterState, heading: WrittenStanza, line: string): boolean {
-  if (!heading.label || heading.label.role === 'verse') return true;
-  const cuedStanza = findCuedStanza(heading.label, state.stanzas);
-  if (!cuedStanza || cuedStanza.lines[0] === line) return true;
-  // Where verses are numbered, text without a number is not the next verse.
-  return state.separator === 'blank-line' && state.previousNumber > 0;
+/** Tells whether `line` belongs to a stanza that has no lines yet, despite a break after it. */
+function belongsToHeading(state: SplitterState, { label }: WrittenStanza, line: string): boolean {
+  if (!label) return true;
+  const cuedStanza = findCuedStanza(label, state.stanzas);
+  if (cuedStanza?.lines[0] === line) return true;
+  if (label.isStandalone || !state.openedAfterBreak) return false;
+  // Where verses are numbered, text without a number cannot be the next verse.
+  const isNewText = state.hasDetachedLabels && state.previousNumber > 0;
+  return !cuedStanza || label.role === 'verse' || isNewText;
 }
 
 function appendLine(state: SplitterState, line: string): void {
   const last = state.stanzas.at(-1);
-  const isHeading = last?.lines.length === 0;
-  if (last && (!state.separator || (isHeading && belongsToHeading(state, last, line)))) {
-    last.lines.push(line);
-    state.separator = null;
-  } else {
-    openStanza(state, { lines: [line] });
+  if (state.isAfterBreak && last?.lines.length === 0 && belongsToHeading(state, last, line)) {
+    state.isAfterBreak = false;
+    if (last.label) state.hasDetachedLabels = true;
   }
+  if (last && !state.isAfterBreak) last.lines.push(line);
+  else openStanza(state, { lines: [line] });
 }
 
-/** Appends a sung line, and the cue at its end if it has one, as in "…and free. [Refrain]". */
+/** Appends a sung line, and the cue at its end if it names an earlier stanza. */
 function consumeLyrics(state: SplitterState, line: string): void {
-  const brackets = TRAILING_BRACKETS.exec(line);
-  const cue = brackets && matchLabel(brackets[0])?.label;
-  const sungText = line.slice(0, brackets?.index).trimEnd();
-  // In "the glad refrain (refrain)", other voices echo the last word.
-  const isCue = cue && sungText && !sungText.toLowerCase().includes(cue.text.toLowerCase());
-  if (isCue && findCuedStanza(cue, state.stanzas)) {
-    appendLine(state, sungText);
-    openStanza(state, { label: cue });
-    state.separator = 'cue';
+  const cue = matchTrailingLabel(line);
+  if (cue && findCuedStanza(cue.label, state.stanzas)) {
+    appendLine(state, cue.remainder);
+    openStanza(state, { label: cue.label });
+    state.isAfterBreak = true;
   } else {
     appendLine(state, line);
   }
@@ -151,13 +151,21 @@ function consumeLyrics(state: SplitterState, line: string): void {
 /** Splits `lyrics` at blank lines, and at numbers and labels that lack the blank line. */
 export function splitStanzas(lyrics: string): WrittenStanza[] {
   const blocks = splitBlocks(lyrics);
-  const blockNumbers = new Set(
-    blocks.map(([line = '']) => matchVerseNumber(removeBidiControls(line))?.number.value)
-  );
-  const state: SplitterState = { stanzas: [], blockNumbers, previousNumber: 0, separator: null };
+  const state: SplitterState = {
+    stanzas: [],
+    blockNumbers: new Set(
+      blocks.map(([line = '']) => matchVerseNumber(removeBidiControls(line))?.number.value)
+    ),
+    previousNumber: 0,
+    isAfterBreak: true,
+    openedAfterBreak: true,
+    hasDetachedLabels: false,
+    isDialogue: false,
+  };
 
   for (const block of blocks) {
-    state.separator = 'blank-line';
+    state.isAfterBreak = true;
+    state.isDialogue = isDialogue(block);
     for (const line of block) {
       const plainLine = removeBidiControls(line);
       const remainder = consumeLabel(state, consumeNumber(state, plainLine));

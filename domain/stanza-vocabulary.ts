@@ -5,6 +5,11 @@ function splitWords(...groups: string[]): string[] {
   return groups.flatMap((group) => group.split(', '));
 }
 
+/** Labels of parts that usually have no words. */
+export const INSTRUMENTAL_WORDS = splitWords(
+  'intro, interlude, instrumental, vorspiel, zwischenspiel, interludio, вступление, проигрыш'
+);
+
 /**
  * Label words in lowercase. Books often label in a language other than their own, so every word
  * applies to every hymn. Spellings without diacritics are listed where typists use them.
@@ -50,9 +55,10 @@ export const LABEL_WORDS: Record<StanzaRole, string[]> = {
     'சரணம், சரணங்கள், చరణం, ಚರಣ, ചരണം, solo, duo, duet, xướng'
   ),
   other: splitWords(
-    'bridge, coda, ending, intro, outro, interlude, tag, vamp, descant, instrumental, brücke',
-    'schluss, zwischenspiel, brug, brygga, puente, ponte, pont, final, finale, interludio, mostek',
-    'zakończenie, бридж, мост, кода, вступление, окончание, kết, 桥段, 橋段, 尾声, 尾聲, 브릿지'
+    'bridge, coda, ending, outro, tag, vamp, descant, brücke, schluss, brug, brygga',
+    'puente, ponte, pont, final, finale, mostek, zakończenie, бридж, мост, кода, окончание',
+    'kết, 桥段, 橋段, 尾声, 尾聲, 브릿지',
+    ...INSTRUMENTAL_WORDS
   ),
 };
 
@@ -63,3 +69,9 @@ export const QUALIFIER_WORDS: Record<string, string[]> = {
   '2': splitWords('second, 2nd, zweiter, segundo, deuxième'),
   last: splitWords('last, final, letzter, último, ultimo, dernier, последний'),
 };
+
+/** A closing stanza of only these words is not counted as a verse. */
+export const ACCLAMATION_WORDS = splitWords(
+  'amen, amén, amém, aamen, amin, amina, аминь, амінь, αμήν, آمین, آمين, אמן, 阿們, 阿们, 阿门, 아멘',
+  'アーメン, alleluia, alléluia, hallelujah, halleluja, haleluya, aleluya, aleluia, аллилуйя'
+);

@@ -1,11 +1,12 @@
 import { getWrittenNumber, splitStanzas, type WrittenStanza } from './stanza-splitter';
+import { ACCLAMATION_WORDS } from './stanza-vocabulary';
 
-/** Enough lines for a number, a label and a direction above the first sung line. */
-const OPENING_LINES = /^(?:\s*\S.*){0,5}/;
+/** Two lines nearly always reach a sung line. Eight allow for labels and directions above it. */
+const OPENING_PATTERNS = [/^(?:\s*\S.*){0,2}/, /^(?:\s*\S.*){0,8}/];
 const LETTER = /\p{L}/u;
+const WORDS = /\p{L}+/gu;
 const BRACKETED_LINE = /^[([（][^()[\]（）]*[)\]）]$/;
 const LABEL_NUMBER = /\.? ?#?\p{Nd}+(?! ?[x×]$)(?= |$)/u;
-const MAX_ACCLAMATION_LENGTH = 16;
 
 export interface Stanza {
   /** `other` is a bridge or an ending, a direction, or text outside the book's own numbering. */
@@ -25,20 +26,23 @@ function isSungLine(line: string): boolean {
   return LETTER.test(line) && !BRACKETED_LINE.test(line);
 }
 
-/** Tells whether the stanza at `index` is a closing "Amen." or the like, in any language. */
-function isAcclamation(stanzas: WrittenStanza[], index: number): boolean {
-  const isShort = ({ lines }: WrittenStanza) =>
-    lines.length === 1 && lines.join('').length <= MAX_ACCLAMATION_LENGTH;
-  return index > 0 && index === stanzas.length - 1 && stanzas.findIndex(isShort) === index;
+function isAcclamation(lines: string[]): boolean {
+  const words = lines.join(' ').toLowerCase().match(WORDS) ?? [];
+  return words.every((word) => ACCLAMATION_WORDS.includes(word));
+}
+
+/** Returns the written number of a verse. A numbered chorus does not make a hymn numbered. */
+function getVerseNumber(stanza: WrittenStanza): number {
+  return stanza.label && stanza.label.role !== 'verse' ? 0 : getWrittenNumber(stanza);
 }
 
 /**
  * Returns the number of each verse that the text leaves unnumbered, by stanza index. Where the
- * text numbers some verses, only a stanza that fills a gap in those numbers is a verse.
+ * text numbers verses past the first, only a stanza that fills a gap in those numbers is a verse.
  */
 function countUnnumberedVerses(stanzas: WrittenStanza[]): Map<number, number> {
-  const writtenNumbers = stanzas.map(getWrittenNumber);
-  const isNumbered = writtenNumbers.some(Boolean);
+  const writtenNumbers = stanzas.map(getVerseNumber);
+  const finalLimit = writtenNumbers.some((number) => number > 1) ? 0 : Number.POSITIVE_INFINITY;
   const countedNumbers = new Map<number, number>();
   let previousNumber = 0;
 
@@ -48,21 +52,27 @@ function countUnnumberedVerses(stanzas: WrittenStanza[]): Map<number, number> {
       previousNumber = writtenNumber;
       return;
     }
-    const isVerse = label
-      ? label.role === 'verse'
-      : lines.some(isSungLine) && !isAcclamation(stanzas, index);
-    if (!isVerse) return;
-    if (isNumbered && previousNumber + 1 >= (writtenNumbers.slice(index).find(Boolean) ?? 0))
-      return;
-    previousNumber += 1;
-    countedNumbers.set(index, previousNumber);
+    const isClosing = index > 0 && index === stanzas.length - 1 && isAcclamation(lines);
+    const isVerse = lines.some(isSungLine) && (label ? label.role === 'verse' : !isClosing);
+    const limit = writtenNumbers.slice(index).find(Boolean) ?? finalLimit;
+    if (isVerse && previousNumber + 1 < limit) {
+      previousNumber += 1;
+      countedNumbers.set(index, previousNumber);
+    }
   });
   return countedNumbers;
 }
 
-function getKind({ label, number }: WrittenStanza, isCounted: boolean): Stanza['kind'] {
-  if (label) return label.role === 'pre-chorus' ? 'other' : label.role;
-  return number || isCounted ? 'verse' : 'other';
+function getKind({ label, number, lines }: WrittenStanza, isCounted: boolean): Stanza['kind'] {
+  if (label?.role === 'chorus') return 'chorus';
+  const isVerse = label ? label.role === 'verse' : number || isCounted;
+  return isVerse && lines.length > 0 ? 'verse' : 'other';
+}
+
+function formatNumber({ label, number }: WrittenStanza, countedNumber?: number): string | null {
+  if (!number) return countedNumber?.toString() ?? null;
+  const isInLabel = label?.role === 'verse' && Number(label.index) === number.value;
+  return isInLabel ? null : number.text;
 }
 
 function formatLabel({ label }: WrittenStanza, hasOneChorus: boolean): string | null {
@@ -75,9 +85,11 @@ function formatLabel({ label }: WrittenStanza, hasOneChorus: boolean): string | 
 export function parseStanzas(lyrics: string): Stanza[] {
   const stanzas = splitStanzas(lyrics);
   const countedNumbers = countUnnumberedVerses(stanzas);
-  const showsCountedNumbers = countedNumbers.size > 1 || stanzas.some(getWrittenNumber);
-  const chorusIndexes = new Set(
-    stanzas.flatMap(({ label }) => (label?.role === 'chorus' ? [label.index] : []))
+  const showsCountedNumbers = countedNumbers.size > 1 || stanzas.some(getVerseNumber);
+  const chorusTexts = new Set(
+    stanzas.flatMap(({ label, lines }) =>
+      label?.role === 'chorus' && lines.length > 0 ? [lines.join('\n')] : []
+    )
   );
   let verseCount = 0;
 
@@ -87,8 +99,8 @@ export function parseStanzas(lyrics: string): Stanza[] {
     if (kind === 'verse') verseCount += 1;
     return {
       kind,
-      label: formatLabel(stanza, chorusIndexes.size === 1),
-      number: stanza.number?.text ?? countedNumber?.toString() ?? null,
+      label: formatLabel(stanza, chorusTexts.size === 1),
+      number: formatNumber(stanza, countedNumber),
       verseOrdinal: kind === 'verse' ? verseCount : null,
       lines: stanza.lines,
     };
@@ -97,7 +109,11 @@ export function parseStanzas(lyrics: string): Stanza[] {
 
 /** Returns the first sung line without its number or label. It reads only the opening lines. */
 export function getFirstLine(lyrics: string): string {
-  const opening = OPENING_LINES.exec(lyrics)?.[0] ?? '';
-  const lines = splitStanzas(opening).flatMap((stanza) => stanza.lines);
-  return lines.find(isSungLine) ?? lines[0] ?? '';
+  let lines: string[] = [];
+  for (const pattern of OPENING_PATTERNS) {
+    lines = splitStanzas(pattern.exec(lyrics)?.[0] ?? '').flatMap((stanza) => stanza.lines);
+    const sungLine = lines.find(isSungLine);
+    if (sungLine) return sungLine;
+  }
+  return lines[0] ?? '';
 }
