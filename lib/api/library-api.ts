@@ -46,7 +46,14 @@ async function downloadHymns(httpClient: HttpClient, onProgress: (fraction: numb
     if (fraction !== null) onProgress(fraction);
   });
   batches.push(parseResponse(() => hymnListSchema.parse(parser.parseRemainder())));
-  return { headers, body: batches.flat() };
+  return { meta: parseVersionHeader(headers), hymns: batches.flat() };
+}
+
+async function downloadFiltersAndBoards(httpClient: HttpClient) {
+  const filters = await downloadJson(httpClient, '/filters', filtersSchema);
+  const boards = await downloadJson(httpClient, '/boards', z.array(boardSchema));
+  const versionTags = [filters, boards].map(({ headers }) => headers.get(VERSION_HEADER));
+  return { filters: filters.body, boards: boards.body, versionTags };
 }
 
 export function fetchMeta(httpClient: HttpClient): Promise<Meta> {
@@ -84,18 +91,16 @@ export async function fetchLibrary(
   httpClient: HttpClient,
   onProgress: (fraction: number) => void
 ): Promise<Library | null> {
-  const filters = await downloadJson(httpClient, '/filters', filtersSchema);
-  const meta = parseVersionHeader(filters.headers);
-  const boards = await downloadJson(httpClient, '/boards', z.array(boardSchema));
-  const hymns = await downloadHymns(httpClient, onProgress);
-  const library = { meta, hymns: hymns.body, filters: filters.body, boards: boards.body };
+  // The small responses come first, so that their failure never wastes the large one.
+  const { filters, boards, versionTags } = await downloadFiltersAndBoards(httpClient);
+  const { meta, hymns } = await downloadHymns(httpClient, onProgress);
+  if (versionTags.every((tag) => tag === formatVersionTag(meta))) {
+    return { meta, hymns, filters, boards };
+  }
 
-  const laterTags = [boards, hymns].map(({ headers }) =>
-    formatVersionTag(parseVersionHeader(headers))
-  );
-  if (laterTags.every((tag) => tag === formatVersionTag(meta))) return library;
-  // A publish landed between the requests. The changes since the first response cover whatever
-  // differs in the later ones, and cost far less than a second download.
+  // A publish landed between the requests. The lists are fetched again, so that they are not older
+  // than the hymns. The changes since the hymns' version then cover any further publish.
+  const lists = await downloadFiltersAndBoards(httpClient);
   const changes = await fetchChanges(httpClient, meta);
-  return changes && applyChanges(library, changes);
+  return changes && applyChanges({ meta, hymns, ...lists }, changes);
 }
