@@ -5,10 +5,12 @@ import { createErrorHandler } from '@/server/http/error-handler';
 import { forbidIndexing, setSecurityHeaders } from '@/server/http/security-headers';
 import { createAuthRoutes } from '@/server/routes/auth';
 import { createBoardRoutes } from '@/server/routes/boards';
+import { createExportRoutes } from '@/server/routes/exports';
 import { createFilterRoutes } from '@/server/routes/filters';
 import { createHealthRoutes } from '@/server/routes/health';
 import { createHistoryRoutes } from '@/server/routes/history';
 import { createHymnRoutes } from '@/server/routes/hymns';
+import { createImportRoutes } from '@/server/routes/imports';
 import { createMoveRoutes } from '@/server/routes/moves';
 import { createSyncRoutes } from '@/server/routes/sync';
 import type { Services } from './services';
@@ -21,7 +23,9 @@ function createAdminRoutes(services: Services): Hono {
     .route('/', createMoveRoutes(pool))
     .route('/', createFilterRoutes(pool))
     .route('/', createBoardRoutes(pool))
-    .route('/', createHistoryRoutes(pool));
+    .route('/', createHistoryRoutes(pool))
+    .route('/', createImportRoutes(pool))
+    .route('/', createExportRoutes(pool));
 
   const guardedRoutes = new Hono();
   const requireAdmin = createAdminGuard(services);

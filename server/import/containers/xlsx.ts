@@ -1,0 +1,89 @@
+import { zipSync } from 'fflate';
+import readExcelFile from 'read-excel-file/node';
+import {
+  assertPartCount,
+  assertTextSize,
+  MAX_COLUMN_COUNT,
+  MAX_ROW_COUNT,
+} from '@/server/import/limits';
+import { runParser } from '@/server/import/messages';
+import { parseXml, type XmlElement } from './xml';
+import type { Archive } from './zip';
+
+export const WORKBOOK_PATH = 'xl/workbook.xml';
+const MAX_GRID_CELL_COUNT = 10_000_000;
+const MAX_ROW_NUMBER = 1_048_576;
+const MAX_SHEET_COUNT = 100;
+const WORKBOOK_PART = /^xl\/(?:_rels\/|worksheets\/)?(?!calcChain)[^/]+\.(?:xml|rels)$/;
+
+interface Sheet {
+  name: string;
+  rows: string[][];
+}
+
+/** Returns 1 for "A7" and 27 for "AA7". */
+function getColumnNumber(cellAddress: string): number {
+  const letters = [...(/^\D*/.exec(cellAddress)?.[0] ?? '')];
+  return letters.reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+}
+
+/** The library allocates every cell up to the last filled one, however few the file holds. */
+async function assertGridSize(parts: Buffer[]): Promise<void> {
+  const grid = { sheetCount: 0, rowCount: 0, columnCount: 0 };
+  for (const part of parts) {
+    let rowNumber = 0;
+    let isRowFilled = false;
+    const measureCell = ({ attributes: { r: address = '' }, children }: XmlElement) => {
+      rowNumber = Math.max(rowNumber, Number(address.replace(/^\D*/, '')) - 1 || 0);
+      if (children.length === 0) return;
+      isRowFilled = true;
+      grid.columnCount = Math.max(grid.columnCount, getColumnNumber(address));
+    };
+    const measureRow = ({ attributes }: XmlElement) => {
+      rowNumber = Math.max(rowNumber + 1, Number(attributes.r) || 0);
+      assertPartCount(rowNumber, MAX_ROW_NUMBER);
+      if (isRowFilled) grid.rowCount = Math.max(grid.rowCount, rowNumber);
+      isRowFilled = false;
+    };
+    const countSheet = () => {
+      grid.sheetCount += 1;
+    };
+    const skipSharedString = () => {};
+    const consumers = { c: measureCell, row: measureRow, sheet: countSheet, si: skipSharedString };
+    await parseXml(part, new Map(Object.entries(consumers)));
+  }
+  assertPartCount(grid.sheetCount, MAX_SHEET_COUNT);
+  assertPartCount(grid.rowCount, MAX_ROW_COUNT);
+  assertPartCount(grid.sheetCount * grid.rowCount * grid.columnCount, MAX_GRID_CELL_COUNT);
+}
+
+function formatCell(value: unknown): string {
+  return value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '');
+}
+
+/** Returns the sheets that are not empty. */
+export function readSheets(archive: Archive): Promise<Sheet[]> {
+  return runParser('Excel', async () => {
+    const parts: Record<string, Buffer> = {};
+    for (const [path, unpack] of archive) {
+      if (WORKBOOK_PART.test(path)) parts[path] = await unpack();
+    }
+    await assertGridSize(Object.values(parts));
+
+    // The library unpacks without a size limit, so it gets only the parts that have been checked.
+    const workbook = await readExcelFile(Buffer.from(zipSync(parts, { level: 0 }).buffer));
+    let textLength = 0;
+    const formatRow = (values: unknown[]) => {
+      const cells = values.slice(0, MAX_COLUMN_COUNT).map(formatCell);
+      textLength += cells.reduce((sum, cell) => sum + cell.length, 0);
+      assertTextSize(textLength);
+      return cells;
+    };
+    return workbook
+      .map(({ sheet, data }) => ({
+        name: sheet,
+        rows: data.filter((values) => values.some((value) => value !== null)).map(formatRow),
+      }))
+      .filter(({ rows }) => rows.length > 0);
+  });
+}

@@ -1,0 +1,136 @@
+import { yieldIfDue } from '@/server/import/event-loop';
+import type { NumberedLine } from './numbered-lines';
+
+const BEAM_WIDTH = 8;
+const MAX_VERSE_NUMBER_JUMP = 10;
+const UNFINISHED_SENTENCE = /[,;，；،]$/;
+
+/** How unusual each observation is in a hymnbook. Only the relative sizes matter. */
+const COSTS = {
+  skippedHymnNumber: 1.5,
+  repeatedHymnNumber: 2.5,
+  fallingHymnNumber: 4.5,
+  changedStyle: 1.5,
+  headingWithoutGap: 1.5,
+  unfinishedTitle: 1,
+  hymnWithoutLyrics: 3,
+  contentsEntry: 0.5,
+  numberedFrontMatter: 4,
+  sungNumber: 0.5,
+  unnumberedFirstVerse: 1,
+  irregularVerseNumber: 4,
+  implausibleVerseNumber: 8,
+  oneLineVerse: 1,
+  markedVerse: 10,
+};
+
+/** One way to read the numbered lines so far as headings and verses. */
+interface Reading {
+  cost: number;
+  heading: NumberedLine | null;
+  /** The reading up to the line before `heading`. */
+  previous: Reading | null;
+  verseNumber: number;
+  verseStyle: string | null;
+  hasLyrics: boolean;
+}
+
+export function isUnfinishedSentence(text: string): boolean {
+  return UNFINISHED_SENTENCE.test(text.slice(-1));
+}
+
+function getHymnNumberCost(previous: NumberedLine, line: NumberedLine): number {
+  if (line.number === previous.number + 1) return 0;
+  if (line.number > previous.number) return COSTS.skippedHymnNumber;
+  if (line.number < previous.number) return COSTS.fallingHymnNumber;
+  return line.suffix === previous.suffix ? COSTS.repeatedHymnNumber : 0;
+}
+
+/** Returns the cost of `reading` if its last hymn ends here. */
+function getClosingCost({ cost, heading, hasLyrics }: Reading): number {
+  return cost + (heading && !hasLyrics ? COSTS.hymnWithoutLyrics : 0);
+}
+
+function readAsHeading(reading: Reading, line: NumberedLine): Reading {
+  const { heading, verseStyle } = reading;
+  let cost = getClosingCost(reading);
+  if (heading) cost += getHymnNumberCost(heading, line);
+  if (heading && heading.style !== line.style) cost += COSTS.changedStyle;
+  if (!line.followsGap && !line.isMarked) cost += COSTS.headingWithoutGap;
+  if (isUnfinishedSentence(line.text)) cost += COSTS.unfinishedTitle;
+  return {
+    cost,
+    heading: line,
+    previous: reading,
+    verseNumber: 0,
+    verseStyle,
+    hasLyrics: line.hasBody,
+  };
+}
+
+function getVerseNumberCost({ verseNumber, hasLyrics }: Reading, line: NumberedLine): number {
+  if (line.number === verseNumber + 1) return 0;
+  if (line.number === 2 && verseNumber === 0 && hasLyrics) return COSTS.unnumberedFirstVerse;
+  const isImplausible = line.followsGap && line.number > verseNumber + MAX_VERSE_NUMBER_JUMP;
+  return isImplausible ? COSTS.implausibleVerseNumber : COSTS.irregularVerseNumber;
+}
+
+function readAsText(reading: Reading, line: NumberedLine): Reading {
+  if (!reading.heading) {
+    const cost = line.hasBody ? COSTS.numberedFrontMatter : COSTS.contentsEntry;
+    return { ...reading, cost: reading.cost + cost };
+  }
+  const numberCost = getVerseNumberCost(reading, line);
+  const isSung = numberCost > 0 && line.isUnpunctuated && !line.followsGap;
+  if (isSung && line.style !== reading.heading.style) {
+    return { ...reading, cost: reading.cost + COSTS.sungNumber, hasLyrics: true };
+  }
+
+  let cost = reading.cost + numberCost;
+  if (line.isMarked) cost += COSTS.markedVerse;
+  if (line.text && line.followsGap && line.precedesGap) cost += COSTS.oneLineVerse;
+  const isNewStyle = line.style !== reading.verseStyle;
+  if (isNewStyle && (reading.verseStyle || line.style === reading.heading.style)) {
+    cost += COSTS.changedStyle;
+  }
+  const hasLyrics = reading.hasLyrics || line.hasBody || line.text !== '';
+  return { ...reading, cost, verseNumber: line.number, verseStyle: line.style, hasLyrics };
+}
+
+/** Returns the cheapest readings. Of two in the same state, the costlier can never win. */
+function pruneReadings(readings: Reading[]): Reading[] {
+  const kept: Reading[] = [];
+  for (const reading of readings.sort((left, right) => left.cost - right.cost)) {
+    const isDominated = kept.some(
+      (other) =>
+        other.heading === reading.heading &&
+        other.verseNumber === reading.verseNumber &&
+        other.verseStyle === reading.verseStyle
+    );
+    if (!isDominated && kept.length < BEAM_WIDTH) kept.push(reading);
+  }
+  return kept;
+}
+
+/**
+ * Returns the numbered lines that are hymns' headings. One line cannot tell: "4" after hymn 3's
+ * third verse is a heading only if "1" comes next. So a beam search finds the reading of the whole
+ * document in which hymn numbers and verse numbers both count up most regularly.
+ */
+export async function selectHeadings(numberedLines: NumberedLine[]): Promise<NumberedLine[]> {
+  let readings: Reading[] = [
+    { cost: 0, heading: null, previous: null, verseNumber: 0, verseStyle: null, hasLyrics: false },
+  ];
+  for (const line of numberedLines) {
+    readings = pruneReadings(
+      readings.flatMap((reading) => [readAsHeading(reading, line), readAsText(reading, line)])
+    );
+    await yieldIfDue();
+  }
+
+  const headings: NumberedLine[] = [];
+  let reading =
+    readings.sort((left, right) => getClosingCost(left) - getClosingCost(right))[0] ?? null;
+  for (; reading?.heading; reading = reading.previous) headings.push(reading.heading);
+  return headings.reverse();
+}

@@ -1,0 +1,62 @@
+import { BYTES_PER_MEGABYTE, MAX_IMPORT_FILE_COUNT, MAX_UPLOAD_BYTES } from '@/domain/import-api';
+import { FileError } from './messages';
+
+export const MAX_UNPACKED_BYTES = 64 * BYTES_PER_MEGABYTE;
+export const MAX_HYMN_COUNT = 30_000;
+export const MAX_ROW_COUNT = 100_000;
+export const MAX_COLUMN_COUNT = 200;
+export const MAX_ARCHIVE_DEPTH = 3;
+
+/** Ends the reading of all files, because the import as a whole is over a limit. */
+export class LimitError extends FileError {}
+
+/** Adds `amount` to a running total, and throws a `LimitError` once that passes its limit. */
+type LimitCounter = (amount: number) => void;
+
+function createCounter(limit: number, createError: () => LimitError): LimitCounter {
+  let total = 0;
+  return (amount) => {
+    total += amount;
+    if (total > limit) throw createError();
+  };
+}
+
+function createByteCounter(maxBytes: number): LimitCounter {
+  const limit = maxBytes / BYTES_PER_MEGABYTE;
+  return createCounter(maxBytes, () => new LimitError('too_large', { limit }));
+}
+
+function createItemCounter(code: 'too_many_files' | 'too_many_hymns', limit: number): LimitCounter {
+  return createCounter(limit, () => new LimitError(code, { limit }));
+}
+
+/** Returns the counters of one import. */
+export function createImportLimits() {
+  return {
+    addInputBytes: createByteCounter(MAX_UPLOAD_BYTES),
+    addUnpackedBytes: createByteCounter(MAX_UNPACKED_BYTES),
+    /** Repeated verses and a workbook's shared strings make text longer than its file. */
+    addLyricsBytes: createByteCounter(MAX_UPLOAD_BYTES),
+    addFiles: createItemCounter('too_many_files', MAX_IMPORT_FILE_COUNT),
+    addHymns: createItemCounter('too_many_hymns', MAX_HYMN_COUNT),
+  };
+}
+
+export type ImportLimits = ReturnType<typeof createImportLimits>;
+
+/** Refuses a file once the `count` of its lines, rows, cells or elements passes `limit`. */
+export function assertPartCount(count: number, limit: number): void {
+  if (count > limit) throw new FileError('too_many_parts', { limit });
+}
+
+/** Refuses a file whose text alone is larger than an upload may be. */
+export function assertTextSize(size: number): void {
+  if (size > MAX_UPLOAD_BYTES) {
+    throw new FileError('too_large', { limit: MAX_UPLOAD_BYTES / BYTES_PER_MEGABYTE });
+  }
+}
+
+/** Refuses a file that alone has more hymns than an import may, before they are all read. */
+export function assertHymnCount(count: number): void {
+  if (count > MAX_HYMN_COUNT) throw new LimitError('too_many_hymns', { limit: MAX_HYMN_COUNT });
+}
