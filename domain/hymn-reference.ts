@@ -1,4 +1,4 @@
-import type { Songbook } from './filters';
+import { getNameKey, type Songbook } from './filters';
 import { foldText } from './fold';
 import { MAX_HYMN_NUMBER } from './hymn';
 
@@ -27,16 +27,23 @@ export function parseHymnReferences(
   query: string,
   songbooks: Pick<Songbook, 'id' | 'abbr'>[]
 ): HymnReference[] {
-  const [, separator, digits] = /(^| )?(\d+)$/.exec(foldText(query)) ?? [];
+  const [, separator, digits] = /( )?(\d+)$/.exec(foldText(query)) ?? [];
   if (digits === undefined) return [];
   const queryKey = getAbbrKey(query);
 
-  return songbooks.flatMap(({ id, abbr }) => {
+  const keyMatches = songbooks.filter(({ abbr }) => {
     const abbrKey = getAbbrKey(abbr);
-    if (abbrKey === '' || !queryKey.startsWith(abbrKey)) return [];
     const suffix = queryKey.slice(abbrKey.length);
-    const isTypedNumber = separator === undefined ? digits.endsWith(suffix) : digits === suffix;
-    const number = isTypedNumber ? parseTypedNumber(suffix) : null;
+    const isNumber = separator === undefined ? digits.endsWith(suffix) : digits === suffix;
+    return abbrKey !== '' && queryKey.startsWith(abbrKey) && suffix !== '' && isNumber;
+  });
+  // "É" and "E" have one key, so the abbreviation as it was typed decides between them.
+  const literalMatches = keyMatches.filter(({ abbr }) =>
+    getNameKey(query).startsWith(getNameKey(abbr))
+  );
+
+  return (literalMatches.length > 0 ? literalMatches : keyMatches).flatMap(({ id, abbr }) => {
+    const number = parseTypedNumber(queryKey.slice(getAbbrKey(abbr).length));
     return number === null ? [] : [{ songbookId: id, number }];
   });
 }

@@ -49,14 +49,11 @@ export async function findCandidates(scope: SearchScope, clauses: Clause[]): Pro
   sumScores(clauses, postings, 'headings').forEach((score, rowId) => {
     scoresByRowId.set(rowId, Math.max(score, scoresByRowId.get(rowId) ?? 0));
   });
+  for (const { rowId } of scope.found) scoresByRowId.delete(rowId);
   if (scoresByRowId.size === 0) return [];
 
-  // The hymns already found may hold the highest scores. Ties at the cut-off are all kept, so that
-  // the query's order decides between them.
-  const scores = Float64Array.from(scoresByRowId.values())
-    .sort()
-    .reverse()
-    .subarray(scope.found.length);
+  // Ties at the cut-off are all kept, so that songbook order decides between them, not row id.
+  const scores = Float64Array.from(scoresByRowId.values()).sort().reverse();
   const minScore = Math.max(
     (scores[0] ?? 0) * MIN_SCORE_FRACTION,
     scores[MAX_CANDIDATE_COUNT - 1] ?? 0

@@ -6,7 +6,7 @@ export interface Clause {
 
 /** A pair repeats the evidence of its two words, so it counts for less than they do. */
 const PAIR_WEIGHT = 0.5;
-const MIN_PREFIX_LENGTH = 3;
+const MIN_STEM_LENGTH = 4;
 const STEM_FRACTION = 0.6;
 
 function joinAlternatives(phrases: string[]): string {
@@ -20,9 +20,9 @@ export function createWordClauses(words: string[], spellings: string[][]): Claus
     const clauses: Clause[] = [];
     if (wordSpellings.length > 0) {
       clauses.push({ expression: joinAlternatives(wordSpellings), weight: 1 });
-    } else if (word.length > MIN_PREFIX_LENGTH) {
+    } else if (word.length >= MIN_STEM_LENGTH) {
       // The word is unfinished or misspelled, and its start may still be right.
-      const stemLength = Math.max(MIN_PREFIX_LENGTH + 1, Math.ceil(word.length * STEM_FRACTION));
+      const stemLength = Math.max(MIN_STEM_LENGTH, Math.ceil(word.length * STEM_FRACTION));
       clauses.push({ expression: `"${word.slice(0, stemLength)}" *`, weight: PAIR_WEIGHT });
     }
     const nextSpellings = spellings[index + 1];
@@ -37,16 +37,19 @@ export function createWordClauses(words: string[], spellings: string[][]): Claus
   });
 }
 
-/** Returns a clause that matches `words`, at least three, with any one third of them changed. */
-export function createThirdsClause(words: string[]): Clause {
-  const firstEnd = Math.round(words.length / 3);
-  const lastStart = words.length - firstEnd;
-  const first = words.slice(0, firstEnd).join(' ');
-  const middle = words.slice(firstEnd, lastStart).join(' ');
-  const last = words.slice(lastStart).join(' ');
-  const maxGap = lastStart - firstEnd + 1;
-  return {
-    expression: `"${first} ${middle}" OR "${middle} ${last}" OR NEAR("${first}" "${last}", ${maxGap})`,
-    weight: 1,
-  };
+function splitIntoThirds(words: string[]): string[] {
+  const size = Math.round(words.length / 3);
+  const thirds = [words.slice(0, size), words.slice(size, -size), words.slice(-size)];
+  return thirds.map((third) => third.join(' '));
+}
+
+/** Returns a clause that matches `words` with any one third of them changed. */
+export function createTwoThirdsClause(words: string[]): Clause {
+  const [first, middle, last] = splitIntoThirds(words);
+  const outerThirds = `NEAR("${first}" "${last}", ${words.length})`;
+  return { expression: `"${first} ${middle}" OR "${middle} ${last}" OR ${outerThirds}`, weight: 1 };
+}
+
+export function createOneThirdClauses(words: string[]): Clause[] {
+  return splitIntoThirds(words).map((third) => ({ expression: `"${third}"`, weight: 1 }));
 }

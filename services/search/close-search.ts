@@ -1,17 +1,23 @@
 import { findCloseMatch } from '@/domain/text-match';
-import { COSTS } from '@/domain/word-alignment';
 import { type Candidate, findCandidates } from './close-candidates';
-import { createThirdsClause, createWordClauses } from './close-clauses';
+import {
+  type Clause,
+  createOneThirdClauses,
+  createTwoThirdsClause,
+  createWordClauses,
+} from './close-clauses';
 import type { PhraseSearch } from './exact-search';
-import { createResult } from './hymn-rows';
-import { findSpellings, findSuspectWords } from './spellings';
-import type { SearchResult } from './types';
+import { createResult, type IndexedResult } from './hymn-rows';
+import { findSpellings, findSuspectWords, MIN_TRUSTED_HYMN_COUNT } from './spellings';
 
 const MIN_PHRASE_LENGTH = 4;
-/** Two thirds of a phrase this long seldom occur by chance. */
-const MIN_LINE_WORD_COUNT = 5;
+/** From these lengths on, such a part of the phrase has three words and seldom occurs by chance. */
+const MIN_TWO_THIRDS_WORD_COUNT = 5;
+const MIN_ONE_THIRD_WORD_COUNT = 9;
 /** In a shorter phrase, the words that are typed correctly say too little about the hymn. */
 const MIN_UNCORRECTED_WORD_COUNT = 3;
+/** A match this close is taken to be the meant line, and ends the search. */
+const CONVINCING_COST_PER_WORD = 0.5;
 
 /** In rank order. */
 const COLUMN_FIELDS = [
@@ -22,7 +28,7 @@ const COLUMN_FIELDS = [
 ] as const;
 
 interface RankedResult {
-  result: SearchResult;
+  result: IndexedResult;
   cost: number;
   fieldRank: number;
 }
@@ -42,48 +48,45 @@ function matchCandidate(candidate: Candidate, words: string[]): RankedResult | u
   return matches.sort(compareResults)[0];
 }
 
-async function findByThirds(search: PhraseSearch, words: string[]): Promise<Candidate[]> {
-  return findCandidates(search, [createThirdsClause(words)]);
-}
-
-async function findByWords(search: PhraseSearch, words: string[], suspectWords: string[] = []) {
-  const spellings = await findSpellings(search.database, words, suspectWords);
-  return findCandidates(search, createWordClauses(words, spellings));
-}
-
-async function findByCorrectedWords(search: PhraseSearch, words: string[]): Promise<Candidate[]> {
-  return findByWords(search, words, await findSuspectWords(search.database, words));
-}
-
-/** Returns the ways to find candidates, each slower and more tolerant than the one before. */
-function getStrategies(wordCount: number, hasExactMatch: boolean) {
-  if (wordCount >= MIN_LINE_WORD_COUNT) return [findByThirds, findByWords, findByCorrectedWords];
-  if (wordCount < MIN_UNCORRECTED_WORD_COUNT && !hasExactMatch) return [findByCorrectedWords];
-  return [findByWords, findByCorrectedWords];
+/** Returns the sets of clauses to try in turn, each slower and more tolerant than the last. */
+function listAttempts({ database, found }: PhraseSearch, words: string[]) {
+  const isCorrectedFirst =
+    words.length < MIN_UNCORRECTED_WORD_COUNT && found.length < MIN_TRUSTED_HYMN_COUNT;
+  const attempts: (() => Promise<Clause[]>)[] = [];
+  if (words.length >= MIN_TWO_THIRDS_WORD_COUNT) {
+    attempts.push(async () => [createTwoThirdsClause(words)]);
+  }
+  if (words.length >= MIN_ONE_THIRD_WORD_COUNT) {
+    attempts.push(async () => createOneThirdClauses(words));
+  }
+  if (!isCorrectedFirst) {
+    attempts.push(async () => createWordClauses(words, await findSpellings(database, words, [])));
+  }
+  attempts.push(async () => {
+    const suspectWords = await findSuspectWords(database, words);
+    if (suspectWords.length === 0 && !isCorrectedFirst) return [];
+    return createWordClauses(words, await findSpellings(database, words, suspectWords));
+  });
+  return attempts;
 }
 
 /** Finds the hymns that nearly hold the phrase: the index proposes them, and their text decides. */
-export async function searchCloseMatches(search: PhraseSearch): Promise<SearchResult[]> {
+export async function searchCloseMatches(search: PhraseSearch): Promise<IndexedResult[]> {
   const { phrase, found, limit } = search;
   if (phrase.length < MIN_PHRASE_LENGTH) return [];
   const words = phrase.split(' ');
-  const hasExactMatch = found.length > 0;
+  const convincingCost = words.length * CONVINCING_COST_PER_WORD;
   const checkedIds = new Set<string>();
   const matches: RankedResult[] = [];
 
-  for (const findByStrategy of getStrategies(words.length, hasExactMatch)) {
-    for (const candidate of await findByStrategy(search, words)) {
-      const match = checkedIds.has(candidate.id) ? undefined : matchCandidate(candidate, words);
-      if (match) matches.push(match);
+  for (const createClauses of listAttempts(search, words)) {
+    for (const candidate of await findCandidates(search, await createClauses())) {
+      if (checkedIds.has(candidate.id)) continue;
       checkedIds.add(candidate.id);
+      const match = matchCandidate(candidate, words);
+      if (match) matches.push(match);
     }
-    if (
-      hasExactMatch ||
-      matches.some(
-        ({ cost }) => cost < COSTS.wrongWord + (words.length >= MIN_LINE_WORD_COUNT ? 0.01 : 0)
-      )
-    )
-      break;
+    if (found.length > 0 || matches.some(({ cost }) => cost <= convincingCost)) break;
   }
   return matches
     .sort(compareResults)

@@ -1,8 +1,14 @@
 import { getAbbrKey } from '@/domain/hymn-reference';
 import { findPhraseRanges } from '@/domain/text-match';
 import type { FilterNames } from './filter-names';
-import { createResult, type HymnRow, queryHymnRows, type SearchScope } from './hymn-rows';
-import type { SearchField, SearchResult } from './types';
+import {
+  createResult,
+  type HymnRow,
+  type IndexedResult,
+  queryHymnRows,
+  type SearchScope,
+} from './hymn-rows';
+import type { SearchField } from './types';
 
 export interface PhraseSearch extends SearchScope, FilterNames {
   /** Folded text. It holds no quotation mark, so within quotes FTS5 reads it as plain words. */
@@ -10,8 +16,6 @@ export interface PhraseSearch extends SearchScope, FilterNames {
   limit: number;
 }
 
-/** Up to this many hymns are cheaper to read than a prefix is to expand in the index. */
-const MAX_UNVERIFIED_COUNT = 16;
 /** A word such as "Christ" in a songbook's name must leave room for the fields that rank lower. */
 const MAX_PARTIAL_NAME_COUNT = 50;
 
@@ -22,11 +26,15 @@ function filterByName<Entry extends { nameKey: string }>(entries: Entry[], phras
   );
 }
 
-function createResults(rows: (HymnRow & { text: string })[], field: SearchField, phrase: string) {
+export function createPhraseResults(
+  rows: (HymnRow & { text: string })[],
+  field: SearchField,
+  phrase: string
+) {
   return rows.map((row) => createResult(row, field, row.text, findPhraseRanges(row.text, phrase)));
 }
 
-export async function searchTitles(search: PhraseSearch): Promise<SearchResult[]> {
+export async function searchTitles(search: PhraseSearch): Promise<IndexedResult[]> {
   const { phrase, limit } = search;
   const rows = await queryHymnRows<{ text: string }>(search, {
     source: 'SELECT rowid AS row_id FROM search_headings(?1)',
@@ -39,10 +47,10 @@ export async function searchTitles(search: PhraseSearch): Promise<SearchResult[]
     params: [`title : "${phrase}" *`, phrase],
     limit,
   });
-  return createResults(rows, 'title', phrase);
+  return createPhraseResults(rows, 'title', phrase);
 }
 
-export async function searchSongbooks(search: PhraseSearch): Promise<SearchResult[]> {
+export async function searchSongbooks(search: PhraseSearch): Promise<IndexedResult[]> {
   const { phrase, limit } = search;
   const abbrKey = getAbbrKey(phrase);
   const namedSongbooks = search.songbooks.filter(
@@ -57,10 +65,10 @@ export async function searchSongbooks(search: PhraseSearch): Promise<SearchResul
     params: [JSON.stringify(songbooks.map(({ id }) => id))],
     limit: isPartialName ? Math.min(limit, MAX_PARTIAL_NAME_COUNT) : limit,
   });
-  return createResults(rows, 'reference', phrase);
+  return createPhraseResults(rows, 'reference', phrase);
 }
 
-export async function searchCategories(search: PhraseSearch): Promise<SearchResult[]> {
+export async function searchCategories(search: PhraseSearch): Promise<IndexedResult[]> {
   const { phrase, limit } = search;
   const categories = filterByName(search.categories, phrase);
   if (categories.length === 0) return [];
@@ -76,10 +84,10 @@ export async function searchCategories(search: PhraseSearch): Promise<SearchResu
     ],
     limit,
   });
-  return createResults(rows, 'category', phrase);
+  return createPhraseResults(rows, 'category', phrase);
 }
 
-export async function searchCredits(search: PhraseSearch): Promise<SearchResult[]> {
+export async function searchCredits(search: PhraseSearch): Promise<IndexedResult[]> {
   const { phrase, limit } = search;
   const rows = await queryHymnRows<{ author: string | null; tune: string | null }>(search, {
     source: 'SELECT rowid AS row_id FROM search_headings(?1)',
@@ -91,27 +99,5 @@ export async function searchCredits(search: PhraseSearch): Promise<SearchResult[
     const isAuthorMatch = findPhraseRanges(row.author ?? '', phrase).length > 0;
     return { ...row, text: (isAuthorMatch ? row.author : row.tune) ?? '' };
   });
-  return createResults(creditRows, 'credit', phrase);
-}
-
-export async function searchLyrics(search: PhraseSearch): Promise<SearchResult[]> {
-  const { phrase, limit } = search;
-  const finishedWords = phrase.split(' ').slice(0, -1).join(' ');
-  // FTS5 expands a prefix by merging the postings of every word that starts with it. Where the
-  // finished words alone match few hymns, the last word is checked in their text instead.
-  const rows = await queryHymnRows<{ text: string }>(search, {
-    source: `SELECT rowid AS row_id FROM search_lyrics(iif(
-      EXISTS (SELECT 1 FROM search_lyrics(?2) LIMIT 1 OFFSET ${MAX_UNVERIFIED_COUNT}), ?1 || '*', ?2
-    ))`,
-    extraColumns: ['lyrics AS text'],
-    sortKeys: [
-      'hit.row_id IN (SELECT rowid FROM search_lyrics(?1)) DESC',
-      'instr(first_line_key, ?3) = 1 DESC',
-    ],
-    params: [`"${phrase}"`, finishedWords ? `"${finishedWords}"` : `"${phrase}" *`, phrase],
-    limit: limit + MAX_UNVERIFIED_COUNT,
-  });
-  return createResults(rows, 'lyrics', phrase)
-    .filter(({ snippet }) => snippet !== null)
-    .slice(0, limit);
+  return createPhraseResults(creditRows, 'credit', phrase);
 }

@@ -5,17 +5,19 @@ import type { SearchField, SearchResult, TextRange } from './types';
 
 export const MAX_RESULT_COUNT = 200;
 
+export type IndexedResult = SearchResult & { rowId: number };
+
 /** The hymns that one step of a search may return. */
 export interface SearchScope {
   database: SqlExecutor;
   selection: FilterSelection;
   /** The results of earlier steps, which are left out. */
-  found: SearchResult[];
+  found: IndexedResult[];
 }
 
 export interface HymnRow {
+  rowId: number;
   id: string;
-  songbookId: string;
   songbookAbbr: string;
   number: number;
   title: string;
@@ -58,11 +60,11 @@ export function queryHymnRows<ExtraColumns>(
     ...bindFilterConditions(selection, allParams),
   ];
   if (found.length > 0) {
-    allParams.push(JSON.stringify(found.map(({ id }) => id)));
-    conditions.push(`hymns.id NOT IN (SELECT value FROM json_each(?${allParams.length}))`);
+    allParams.push(JSON.stringify(found.map(({ rowId }) => rowId)));
+    conditions.push(`hit.row_id NOT IN (SELECT value FROM json_each(?${allParams.length}))`);
   }
   return database.queryRows(
-    `SELECT hymns.id, songbook_id AS songbookId, abbr AS songbookAbbr, number, title,
+    `SELECT hit.row_id AS rowId, hymns.id, abbr AS songbookAbbr, number, title,
        hymns.language_id AS languageId, ${extraColumns.join(', ')}
      FROM (${source}) AS hit CROSS JOIN hymns CROSS JOIN songbooks
      WHERE ${conditions.join(' AND ')}
@@ -74,12 +76,13 @@ export function queryHymnRows<ExtraColumns>(
 
 /** Returns the result for a hymn whose `field`, which reads `text`, matched at `ranges`. */
 export function createResult(
-  { id, songbookAbbr, number, title, languageId }: HymnRow,
+  { rowId, id, songbookAbbr, number, title, languageId }: HymnRow,
   field: SearchField,
   text = '',
   ranges: TextRange[] = []
-): SearchResult {
+): IndexedResult {
   return {
+    rowId,
     id,
     songbookAbbr,
     number,

@@ -7,7 +7,13 @@ import {
   parseTypedNumber,
 } from '@/domain/hymn-reference';
 import type { FilterNames } from './filter-names';
-import { createResult, MAX_RESULT_COUNT, queryHymnRows, type SearchScope } from './hymn-rows';
+import {
+  createResult,
+  type IndexedResult,
+  MAX_RESULT_COUNT,
+  queryHymnRows,
+  type SearchScope,
+} from './hymn-rows';
 import type { SearchResponse } from './types';
 
 /** Returns the hymns at `references`, then those whose numbers start with the same digits. */
@@ -31,7 +37,7 @@ export async function searchByNumber(
   scope: SearchScope,
   query: string,
   songbooks: FilterNames['songbooks']
-): Promise<SearchResponse> {
+): Promise<{ results: IndexedResult[]; jump: SearchResponse['jump'] }> {
   const number = parseTypedNumber(query);
   if (number !== null) {
     const references = songbooks.map(({ id }) => ({ songbookId: id, number }));

@@ -2,15 +2,10 @@ import type { FilterSelection } from '@/domain/filters';
 import { foldText } from '@/domain/fold';
 import type { SqlDatabase } from '@/lib/sqlite/types';
 import { searchCloseMatches } from './close-search';
-import {
-  searchCategories,
-  searchCredits,
-  searchLyrics,
-  searchSongbooks,
-  searchTitles,
-} from './exact-search';
+import { searchCategories, searchCredits, searchSongbooks, searchTitles } from './exact-search';
 import { getFilterNames } from './filter-names';
 import { MAX_RESULT_COUNT } from './hymn-rows';
+import { searchLyrics } from './lyrics-search';
 import { searchByNumber } from './number-search';
 import type { SearchResponse } from './types';
 
@@ -49,5 +44,5 @@ export async function searchHymns(
     if (limit === 0) break;
     results.push(...(await searchStep({ ...scope, ...names, found: results, phrase, limit })));
   }
-  return { results, jump };
+  return { results: results.map(({ rowId: _rowId, ...result }) => result), jump };
 }

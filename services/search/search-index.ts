@@ -1,7 +1,8 @@
 import { FOLD_VERSION, foldText } from '@/domain/fold';
+import { insertRows } from '@/lib/sqlite/insert-rows';
 import type { SqlDatabase, SqlExecutor } from '@/lib/sqlite/types';
 
-export interface IndexedHymn {
+interface IndexedHymn {
   rowId: number;
   title: string;
   lyrics: string;
@@ -28,23 +29,20 @@ export async function clearSearchIndex(transaction: SqlExecutor): Promise<void> 
   `);
 }
 
+/** `hymns` should ascend by row id: FTS5 writes a new segment each time that one decreases. */
 export async function addToSearchIndex(
   transaction: SqlExecutor,
   hymns: IndexedHymn[]
 ): Promise<void> {
-  const headings = hymns.map(({ rowId, title, author, tune }) => [
-    rowId,
-    ...[title, author ?? '', tune ?? ''].map(foldText),
-  ]);
-  await transaction.runStatement(
-    `INSERT INTO search_headings (rowid, title, author, tune)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
-    [JSON.stringify(headings)]
-  );
-  await transaction.runStatement(
-    'INSERT INTO search_lyrics (rowid, lyrics) SELECT value ->> 0, value ->> 1 FROM json_each(?)',
-    [JSON.stringify(hymns.map(({ rowId, lyrics }) => [rowId, foldText(lyrics)]))]
-  );
+  const headingRows = hymns.map(({ rowId, title, author, tune }) => ({
+    rowid: rowId,
+    title: foldText(title),
+    author: foldText(author ?? ''),
+    tune: foldText(tune ?? ''),
+  }));
+  const lyricsRows = hymns.map(({ rowId, lyrics }) => ({ rowid: rowId, lyrics: foldText(lyrics) }));
+  await insertRows(transaction, 'search_headings', headingRows);
+  await insertRows(transaction, 'search_lyrics', lyricsRows);
 }
 
 export async function removeFromSearchIndex(
@@ -93,14 +91,21 @@ async function rebuildSearchIndex(transaction: SqlExecutor): Promise<void> {
   await optimizeSearchIndex(transaction);
 }
 
+async function readIndexVersion(database: SqlExecutor): Promise<string | undefined> {
+  const tables = await database.queryRows("SELECT 1 FROM sqlite_schema WHERE name = 'search_meta'");
+  if (tables.length === 0) return undefined;
+  const [meta] = await database.queryRows<{ version: string }>('SELECT version FROM search_meta');
+  return meta?.version;
+}
+
 /** Creates the index, or rebuilds it and the hymns' folded keys if another version wrote them. */
 export async function ensureSearchIndex(database: SqlDatabase): Promise<void> {
-  await database.executeScript('CREATE TABLE IF NOT EXISTS search_meta (version TEXT NOT NULL)');
-  const [stored] = await database.queryRows<{ version: string }>('SELECT version FROM search_meta');
-  if (stored?.version === INDEX_VERSION) return;
+  if ((await readIndexVersion(database)) === INDEX_VERSION) return;
   await database.runTransaction(async (transaction) => {
     await rebuildSearchIndex(transaction);
-    await transaction.runStatement('DELETE FROM search_meta');
+    await transaction.executeScript(
+      'CREATE TABLE IF NOT EXISTS search_meta (version TEXT NOT NULL); DELETE FROM search_meta'
+    );
     await transaction.runStatement('INSERT INTO search_meta VALUES (?)', [INDEX_VERSION]);
   });
 }

@@ -2,7 +2,7 @@ import { listDividedForms, listElidedForms, listSingleEdits } from '@/domain/spe
 import type { SqlExecutor } from '@/lib/sqlite/types';
 
 /** A word in fewer hymns than this may be a typo that happens to be a word in some language. */
-const MIN_TRUSTED_HYMN_COUNT = 8;
+export const MIN_TRUSTED_HYMN_COUNT = 8;
 const MIN_VARIED_LENGTH = 3;
 const MAX_VARIED_LENGTH = 24;
 const MAX_CORRECTED_WORD_COUNT = 3;
