@@ -2,10 +2,11 @@ import type { RestoreRequest } from '@/domain/history-api';
 import type { Hymn } from '@/domain/hymn';
 import type { Queryable } from '@/server/database/pool';
 import { ApiError } from '@/server/http/api-error';
+import { assertBaseVersion } from '@/server/library/base-version';
 import { findUnknownIds } from '@/server/library/filters';
 import { findHymn, readNumberHolders } from '@/server/library/hymns';
 import { readLowestFreeNumber } from '@/server/library/moves';
-import { assertBaseVersion, type PublishTransaction } from '@/server/library/publish';
+import type { PublishTransaction } from '@/server/library/publish';
 import { findUnknownReference, saveHymn } from '@/server/library/save-hymn';
 import { readHymnChanges } from './hymn-changes';
 

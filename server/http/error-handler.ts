@@ -13,7 +13,7 @@ function convertToApiError(error: Error): ApiError {
   return new ApiError(500, 'internal_error');
 }
 
-export function createErrorHandler(logger: Logger): ErrorHandler {
+export function createErrorHandler(logger: Pick<Logger, 'error'>): ErrorHandler {
   return (error, context) => {
     const { status, body } = convertToApiError(error);
     if (status >= 500) {

@@ -40,7 +40,9 @@ export const validateBaseVersion = validateQuery(z.object({ baseVersion: version
 export function limitBody(maxBytes: number) {
   return bodyLimit({
     maxSize: maxBytes,
-    onError: () => {
+    onError: (context) => {
+      // The rest of the body is never read, so the connection cannot carry another request.
+      context.header('Connection', 'close');
       throw new ApiError(413, 'body_too_large', { params: { max: maxBytes } });
     },
   });

@@ -2,7 +2,6 @@ import type { Pool, PoolClient } from 'pg';
 import type { Publication, PublicationDetail, PublicationKind } from '@/domain/history-api';
 import type { Meta } from '@/domain/sync-api';
 import { runTransaction } from '@/server/database/pool';
-import { ApiError } from '@/server/http/api-error';
 import { readMeta } from './meta';
 
 /** The advisory lock that serializes writes across all servers of one database. */
@@ -101,14 +100,4 @@ export function publish<Result>(
     await insertPublication(transaction, options);
     return { meta: nextMeta, result };
   });
-}
-
-/** Throws `stale_state` unless `current` is the state that the client loaded. Null is absence. */
-export function assertBaseVersion(
-  current: { version: number } | null,
-  baseVersion: number | null
-): void {
-  if ((current?.version ?? null) !== baseVersion) {
-    throw new ApiError(409, 'stale_state', { current });
-  }
 }

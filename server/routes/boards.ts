@@ -9,9 +9,10 @@ import {
   validateIdParam,
   validateJson,
 } from '@/server/http/validation';
+import { assertBaseVersion } from '@/server/library/base-version';
 import { deleteBoard, writeBoard } from '@/server/library/board-writes';
 import { findBoard } from '@/server/library/boards';
-import { assertBaseVersion, publish } from '@/server/library/publish';
+import { publish } from '@/server/library/publish';
 
 export function createBoardRoutes(pool: Pool) {
   const routes = new Hono<AdminEnv>();

@@ -11,9 +11,10 @@ import {
   validateIdParam,
   validateJson,
 } from '@/server/http/validation';
+import { assertBaseVersion } from '@/server/library/base-version';
 import { deleteHymns } from '@/server/library/hymn-writes';
 import { findHymn, readCatalog, requireHymn } from '@/server/library/hymns';
-import { assertBaseVersion, publish } from '@/server/library/publish';
+import { publish } from '@/server/library/publish';
 import { saveHymn } from '@/server/library/save-hymn';
 
 export function createHymnRoutes(pool: Pool) {
