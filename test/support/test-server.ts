@@ -7,12 +7,12 @@ import { startGoogleStandIn } from '@/dev/google/stand-in';
 import { adminSessionSchema, type SignInRequest } from '@/domain/auth-api';
 import { createApp } from '@/server/app';
 import { addAdmin } from '@/server/auth/admins';
-import { startHttpServer } from '@/server/http/listen';
+import { type HttpServer, startHttpServer } from '@/server/http/listen';
 import { createWebAppRoutes } from '@/server/routes/web-app';
 import type { Services } from '@/server/services';
 import { createTestDatabase } from './postgres';
 
-export const FREE_LOOPBACK_PORT = { host: '127.0.0.1', port: 0 };
+const FREE_LOOPBACK_PORT = { host: '127.0.0.1', port: 0 };
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
@@ -20,10 +20,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
  * Starts the real server and the stand-in for Google in this process, on an empty throw-away
  * database whose allow list holds the stand-in's admin.
  */
-export async function startTestServer({
-  webDirectory,
-  ...serviceOverrides
-}: { webDirectory?: string } & Partial<Services> = {}) {
+export async function startTestServer({ webDirectory }: { webDirectory?: string } = {}) {
   const [database, google] = await Promise.all([
     createTestDatabase(),
     startGoogleStandIn(FREE_LOOPBACK_PORT),
@@ -37,10 +34,18 @@ export async function startTestServer({
     trustedProxyCount: 0,
     identityProvider: google.provider,
     webApp: webDirectory ? createWebAppRoutes(webDirectory) : new Hono(),
-    ...serviceOverrides,
   };
-  const httpServer = await startHttpServer(createApp(services), FREE_LOOPBACK_PORT);
-  const url = `http://localhost:${httpServer.port}`;
+  const instances: HttpServer[] = [];
+
+  /** Starts a server with its own caches and limiter on the same database, and returns its URL. */
+  async function startInstance(serviceOverrides: Partial<Services> = {}): Promise<string> {
+    const app = createApp({ ...services, ...serviceOverrides });
+    const instance = await startHttpServer(app, FREE_LOOPBACK_PORT);
+    instances.push(instance);
+    return `http://localhost:${instance.port}`;
+  }
+
+  const url = await startInstance();
 
   /** Returns a body for `POST /auth/google`. `claims` override those of the admin's ID token. */
   async function createSignInRequest(claims: JWTPayload = {}): Promise<SignInRequest> {
@@ -59,7 +64,7 @@ export async function startTestServer({
   }
 
   async function stop(): Promise<void> {
-    await Promise.all([httpServer.stop(), google.stop()]);
+    await Promise.all([...instances, google].map((server) => server.stop()));
     await database.drop();
   }
 
@@ -69,6 +74,7 @@ export async function startTestServer({
     databaseUrl: database.url,
     googleUrl: google.url,
     services,
+    startInstance,
     createSignInRequest,
     createAdminToken,
     stop,
