@@ -1,10 +1,12 @@
-import { foldCharacter } from './fold';
+import { countCodeUnits, foldCodePoint } from './fold';
 
 /** A half-open range of UTF-16 code units. */
 export interface TextRange {
   start: number;
   end: number;
 }
+
+const LEADING_MARKS = /^\p{M}*/u;
 
 function countLetters(foldedText: string, start: number, end: number): number {
   let letterCount = 0;
@@ -13,8 +15,6 @@ function countLetters(foldedText: string, start: number, end: number): number {
   }
   return letterCount;
 }
-
-const LEADING_MARKS = /^\p{M}*/u;
 
 /**
  * Maps ascending, disjoint `ranges` of `foldedText`, which is `foldText(text)`, onto `text`.
@@ -28,11 +28,11 @@ export function unfoldRanges(text: string, foldedText: string, ranges: TextRange
   // Folding only collapses spaces between characters, so the count of letters locates a character.
   function seekLetter(targetCount: number): void {
     while (letterCount < targetCount && characterEnd < text.length) {
-      const character = String.fromCodePoint(text.codePointAt(characterEnd) ?? 0);
-      const folded = foldCharacter(character);
+      const codePoint = text.codePointAt(characterEnd) ?? 0;
+      const folded = foldCodePoint(codePoint);
       letterCount += countLetters(folded, 0, folded.length);
       characterStart = characterEnd;
-      characterEnd += character.length;
+      characterEnd += countCodeUnits(codePoint);
     }
   }
 

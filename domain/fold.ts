@@ -42,14 +42,13 @@ const DIGIT = /\p{Nd}/u;
 const UNSPACED_SCRIPT =
   /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ー\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}]/u;
 const HANGUL_INITIAL = /[\u1100-\u115e]/;
-const UNFOLDED_CHARACTER = /[^a-z0-9 ]/gu;
 
 const replacementsByLetter = new Map(
   Object.entries(LETTER_VARIANTS).flatMap(([replacement, letters]) =>
     Array.from(letters, (letter) => [letter, replacement] as const)
   )
 );
-const foldCache = new Map<string, string>();
+const foldCache = new Map<number, string>();
 
 /** Unicode encodes the digits of each script as one contiguous run from 0 to 9. */
 function getDigitValue(digit: string): number {
@@ -74,15 +73,20 @@ function foldDecomposedCharacter(character: string): string {
  * Folds one code point, independently of its neighbours. A space in the result is a word boundary.
  * Results are cached because `normalize` and `\p{…}` classes are slow on Hermes.
  */
-export function foldCharacter(character: string): string {
-  let folded = foldCache.get(character);
+export function foldCodePoint(codePoint: number): string {
+  let folded = foldCache.get(codePoint);
   if (folded === undefined) {
+    const character = String.fromCodePoint(codePoint);
     // NFKD would turn ´ into a space and ™ into letters.
     const form = WORD_CHARACTER.test(character) || UNSPACED_SCRIPT.test(character) ? 'NFKD' : 'NFD';
     folded = Array.from(character.normalize(form).toLowerCase(), foldDecomposedCharacter).join('');
-    foldCache.set(character, folded);
+    foldCache.set(codePoint, folded);
   }
   return folded;
+}
+
+export function countCodeUnits(codePoint: number): number {
+  return codePoint > 0xffff ? 2 : 1;
 }
 
 /**
@@ -91,5 +95,17 @@ export function foldCharacter(character: string): string {
  * character is a word.
  */
 export function foldText(text: string): string {
-  return text.replace(UNFOLDED_CHARACTER, foldCharacter).replace(/ {2,}/g, ' ').trim();
+  let result = '';
+  let copiedLength = 0;
+  // First sync folds every hymn, so runs that need no change are copied in one slice.
+  for (let index = 0; index < text.length; index += 1) {
+    const codePoint = text.codePointAt(index) ?? 0;
+    const isSpaceOrAsciiLowerCase = codePoint === 0x20 || (codePoint >= 0x61 && codePoint <= 0x7a);
+    if (isSpaceOrAsciiLowerCase || index < copiedLength) continue;
+    const folded = foldCodePoint(codePoint);
+    if (folded === text[index]) continue;
+    result += text.slice(copiedLength, index) + folded;
+    copiedLength = index + countCodeUnits(codePoint);
+  }
+  return (result + text.slice(copiedLength)).replace(/ {2,}/g, ' ').trim();
 }

@@ -1,4 +1,4 @@
-import { foldCharacter } from './fold';
+import { foldText } from './fold';
 
 const UNICODE_BLOCK_SIZE = 128;
 /** The letters that verse drops inside a word: heav'n, vict'ry, o'er. */
@@ -33,7 +33,7 @@ function getAlphabet(word: string): string[] {
   const blockStart = word.charCodeAt(0) - (word.charCodeAt(0) % UNICODE_BLOCK_SIZE);
   return Array.from({ length: UNICODE_BLOCK_SIZE }, (_, offset) =>
     String.fromCharCode(blockStart + offset)
-  ).filter((character) => foldCharacter(character) === character && !/[\d ]/.test(character));
+  ).filter((character) => foldText(character) === character && !/\d/.test(character));
 }
 
 /** Returns each string that is one insertion, deletion, substitution or swap away from `word`. */
