@@ -55,6 +55,8 @@ export default defineConfig([
       'import/no-unresolved': 'off',
     },
   },
+  // Biome checks effect dependencies. Delete this once Expo's plugin knows `useEffectEvent`.
+  { rules: { 'react-hooks/exhaustive-deps': 'off' } },
   ...APP_LAYERS.map((layer, index) =>
     restrictImports(layer, [...APP_LAYERS.slice(0, index), 'server'])
   ),

@@ -13,5 +13,8 @@ function createNodeProject(name) {
 
 export default {
   testTimeout: 60_000,
-  projects: [createNodeProject('unit'), createNodeProject('server')],
+  projects: [
+    createNodeProject('unit'),
+    { ...createNodeProject('server'), globalSetup: '<rootDir>/test/support/postgres-setup.js' },
+  ],
 };

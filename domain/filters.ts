@@ -65,6 +65,7 @@ export type Category = z.output<typeof categorySchema>;
 export type Language = z.output<typeof languageSchema>;
 export type Songbook = z.output<typeof songbookSchema>;
 export type Filters = z.output<typeof filtersSchema>;
+export type FilterEntry = Category & Partial<Language & Songbook>;
 
 /** The filter chips' state. A null id applies no filter. */
 export interface FilterSelection {

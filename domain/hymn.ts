@@ -83,3 +83,9 @@ export type Hymn = z.infer<typeof hymnSchema>;
 export function formatHymnReference(songbookAbbr: string, number: number): string {
   return `${songbookAbbr} ${number}`;
 }
+
+export function formatHymnForSharing(
+  hymn: Pick<Hymn, 'title' | 'number' | 'lyrics'> & { songbookName: string }
+): string {
+  return `${hymn.title} (${hymn.songbookName} #${hymn.number})\n\n${hymn.lyrics}`;
+}

@@ -60,3 +60,7 @@ export function parseYoutubeVideoId(link: string): string | null {
   if (!videoId || !YOUTUBE_VIDEO_ID.test(videoId)) return null;
   return YOUTUBE_RESERVED_IDS.includes(videoId) ? null : videoId;
 }
+
+export function createYoutubeWatchUrl(videoId: string): string {
+  return `https://www.youtube.com/watch?v=${videoId}`;
+}

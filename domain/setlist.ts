@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { toggleItem } from './arrays';
 import { MAX_TITLE_LENGTH } from './hymn';
 import { createRequiredTextSchema, idSchema, reportAs } from './text';
 
@@ -32,3 +33,16 @@ export type SetlistEntry = z.output<typeof setlistEntrySchema>;
 export type Setlist = z.output<typeof setlistSchema>;
 export type BoardInput = z.output<typeof boardInputSchema>;
 export type Board = z.output<typeof boardSchema>;
+
+/** Returns `sungVerses` with one verse toggled. The last sung verse cannot be left out. */
+export function toggleSungVerse(
+  sungVerses: number[] | null,
+  ordinal: number,
+  verseCount: number
+): number[] | null {
+  const allVerses = Array.from({ length: verseCount }, (_, index) => index + 1);
+  const toggled = toggleItem(sungVerses ?? allVerses, ordinal);
+  const verses = allVerses.filter((verse) => toggled.includes(verse));
+  if (verses.length === 0) return sungVerses;
+  return verses.length === verseCount ? null : verses;
+}

@@ -1,3 +1,4 @@
+import { boardDraftsSchema, filterDraftsSchema, hymnDraftsSchema } from './draft-schemas';
 import { createPreference, type KeyValueStorage } from './preference';
 import {
   favoritesSchema,
@@ -18,6 +19,9 @@ export function createPreferences(storage: KeyValueStorage) {
     recents: createPreference(storage, 'recents', recentsSchema),
     readingPosition: createPreference(storage, 'readingPosition', readingPositionSchema),
     undoOperation: createPreference(storage, 'undoOperation', undoOperationSchema),
+    hymnDrafts: createPreference(storage, 'hymnDrafts', hymnDraftsSchema),
+    filterDrafts: createPreference(storage, 'filterDrafts', filterDraftsSchema),
+    boardDrafts: createPreference(storage, 'boardDrafts', boardDraftsSchema),
   };
 }
 

@@ -48,12 +48,10 @@ export const recentsSchema = z
   })
   .prefault({});
 
-/** Set while a hymn is open, so that the app can reopen it after the system ends the process. */
+/** Set while the app is in the background with a hymn open, in case the system ends it there. */
 export const readingPositionSchema = z
   .object({
-    hymnId: z.string(),
-    listId: z.string().optional(),
-    entryIndex: z.int().optional(),
+    params: z.object({ id: z.string(), list: z.string().optional(), entry: z.string().optional() }),
     scrollOffset: z.number(),
     savedAt: z.int(),
   })

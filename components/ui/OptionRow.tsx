@@ -1,0 +1,26 @@
+import { MenuRow } from './MenuRow';
+
+const ICONS = {
+  radio: { checked: 'radio-button-on', unchecked: 'radio-button-off' },
+  checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
+} as const;
+
+export type OptionRole = keyof typeof ICONS;
+
+export function getOptionIcon(role: OptionRole, isChecked: boolean) {
+  return ICONS[role][isChecked ? 'checked' : 'unchecked'];
+}
+
+interface OptionRowProps {
+  role: OptionRole;
+  label: string;
+  detail?: string;
+  isChecked: boolean;
+  onPress(): void;
+}
+
+export function OptionRow({ isChecked, ...props }: OptionRowProps) {
+  return (
+    <MenuRow {...props} aria-checked={isChecked} icon={getOptionIcon(props.role, isChecked)} />
+  );
+}

@@ -1,0 +1,58 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useTheme } from '@/contexts/ThemeContext';
+import { layout } from '@/theme/layout';
+import { spacing } from '@/theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface OverlayProps {
+  title: string;
+  onClose(): void;
+}
+
+/** The platform's modal window, which traps the focus and closes on Back or Escape. */
+export function Overlay({ title, onClose, children }: PropsWithChildren<OverlayProps>) {
+  const colors = useTheme();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {/* On Android a modal is a separate native root, outside the app's gesture root. */}
+      <GestureHandlerRootView style={layout.fill} onAccessibilityEscape={onClose}>
+        <View style={styles.content}>{children}</View>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+        />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+export function OverlayHeader({ title, onClose }: OverlayProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={[layout.row, styles.header]}>
+      <AppText role="heading" variant="heading" style={layout.fill}>
+        {title}
+      </AppText>
+      <IconButton icon="close" color="textMuted" label={t('common.close')} onPress={onClose} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The content precedes the backdrop, so that it receives the initial focus.
+  content: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingBottom: spacing.xs },
+});

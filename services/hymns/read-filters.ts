@@ -1,0 +1,40 @@
+import type { Category, FilterKind, Filters, Language, Songbook } from '@/domain/filters';
+import type { SqlExecutor } from '@/lib/sqlite/types';
+
+export async function readFilters(database: SqlExecutor): Promise<Filters> {
+  const selectEntries = <Entry>(table: FilterKind, columns: string) =>
+    database.queryRows<Entry>(
+      `SELECT ${columns}, sort_order AS "order" FROM ${table} ORDER BY sort_order, id`
+    );
+  const [languages, categories, songbooks] = await Promise.all([
+    selectEntries<Language>('languages', 'id, name, tag'),
+    selectEntries<Category>('categories', 'id, name'),
+    selectEntries<Songbook>('songbooks', 'id, name, abbr, language_id AS languageId'),
+  ]);
+  return { languages, categories, songbooks };
+}
+
+const USAGE_QUERIES: Record<FilterKind, string> = {
+  songbooks: 'SELECT songbook_id AS id FROM hymns',
+  languages: 'SELECT language_id AS id FROM hymns',
+  categories: 'SELECT category_id AS id FROM hymn_categories JOIN hymns ON row_id = hymn_row_id',
+};
+
+/** Returns the entries of one list that hymns use, within `songbookId` unless it is null. */
+export function listUsedFilterEntries(
+  database: SqlExecutor,
+  kind: FilterKind,
+  songbookId: string | null
+) {
+  return database.queryRows<{ id: string; name: string; hymnCount: number }>(
+    `SELECT entry.id, entry.name, usage.hymnCount
+     FROM (
+       SELECT id, count(*) AS hymnCount
+       FROM (${USAGE_QUERIES[kind]} ${songbookId === null ? '' : 'WHERE songbook_id = ?'})
+       GROUP BY id
+     ) usage
+     JOIN ${kind} entry ON entry.id = usage.id
+     ORDER BY entry.sort_order, entry.id`,
+    songbookId === null ? [] : [songbookId]
+  );
+}
