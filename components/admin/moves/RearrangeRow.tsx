@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import { type HymnLabel, HymnRow } from '@/components/hymns/HymnRow';
+import { Icon } from '@/components/ui/Icon';
+import { RowWithActions } from '@/components/ui/RowWithActions';
+import { sizes } from '@/theme/tokens';
+
+interface RearrangeRowProps {
+  /** `number` is the number after the pending move. */
+  hymn: HymnLabel & { storedNumber: number };
+  isHighlighted: boolean;
+  isMovable: boolean;
+  onPress(): void;
+  onDragStart(): void;
+  onDragEnd(): void;
+}
+
+export function RearrangeRow({
+  hymn,
+  isHighlighted,
+  isMovable,
+  onPress,
+  onDragStart,
+  onDragEnd,
+}: RearrangeRowProps) {
+  const { t } = useTranslation();
+  const detail =
+    hymn.number === hymn.storedNumber
+      ? undefined
+      : t('rearrange.previousNumber', { number: hymn.storedNumber });
+  return (
+    <RowWithActions
+      isHighlighted={isHighlighted}
+      row={
+        <HymnRow
+          testID="rearrange-row"
+          hymn={hymn}
+          isNumberOnly
+          detail={detail}
+          onPress={onPress}
+        />
+      }
+    >
+      {/* Keyboards and screen readers press the row instead, which asks for a number. */}
+      <Pressable
+        testID="rearrange-handle"
+        aria-hidden
+        tabIndex={-1}
+        disabled={!isMovable}
+        onPressIn={onDragStart}
+        onPressOut={onDragEnd}
+        style={styles.handle}
+      >
+        {isMovable && <Icon name="reorder-three" color="textMuted" size={28} />}
+      </Pressable>
+    </RowWithActions>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    width: sizes.rowHeight,
+    height: sizes.rowHeight,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Keeps a browser from scrolling or selecting text during the drag.
+    touchAction: 'none',
+    userSelect: 'none',
+  },
+});

@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { type HymnInput, hymnSchema } from '@/domain/hymn';
+import {
+  createHymnFormValues,
+  type HymnFormValues,
+  hymnFormSchema,
+  hymnFormValuesSchema,
+} from '@/domain/hymn-form';
+import { mergeFields } from '@/domain/merge';
+import type { Draft } from '@/services/preferences/draft-schemas';
+import type { Refusal } from './use-admin-write';
+import { type DraftBase, useEditor } from './use-editor';
+
+export function useHymnEditor(draftKey: string, createBase: () => DraftBase<HymnFormValues>) {
+  const { t } = useTranslation();
+  const editor = useEditor(useRuntime().preferences.hymnDrafts, draftKey, createBase);
+  const { draft, updateDraft, setRebasedDraft, publishAndClose } = editor;
+  const { id, baseVersion } = draft;
+  const form = useForm({ resolver: zodResolver(hymnFormSchema), defaultValues: draft.values });
+
+  const recordValues = useEffectEvent((values: HymnFormValues) =>
+    updateDraft({ values: { ...values } })
+  );
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => recordValues(values),
+      }),
+    [form]
+  );
+
+  function handleSaveRefusal({ code, field, current }: Refusal): boolean {
+    if (code === 'stale_state') {
+      const stored = hymnSchema.safeParse(current).data;
+      const local = form.getValues();
+      const remote = createHymnFormValues(stored ?? {});
+      const values = stored ? mergeFields({ base: draft.baseValues, local, remote }) : local;
+      setRebasedDraft({ id, baseVersion: stored?.version ?? null, baseValues: remote, values });
+      return true;
+    }
+    const fieldName = hymnFormValuesSchema.keyof().safeParse(field?.split('.')[0]).data;
+    if (fieldName) form.setError(fieldName, { message: code }, { shouldFocus: true });
+    return fieldName !== undefined;
+  }
+
+  async function publishHymn(input: HymnInput, loadedVersion: number | null) {
+    await publishAndClose({
+      kind: loadedVersion === null ? 'create' : 'edit',
+      hymnId: id,
+      sendRequest: (api) => api.saveHymn(id, { ...input, baseVersion: loadedVersion }),
+      describeSuccess: () => t('editor.saved', { title: input.title }),
+      handleRefusal: handleSaveRefusal,
+    });
+  }
+
+  async function deleteHymn(loadedVersion: number) {
+    await publishAndClose({
+      kind: 'delete',
+      hymnId: id,
+      sendRequest: (api) => api.deleteHymn(id, loadedVersion),
+      describeSuccess: () => t('editor.deleted'),
+    });
+  }
+
+  function saveDraft(saved: Draft<HymnFormValues>) {
+    if (saved !== draft) form.reset(saved.values);
+    updateDraft(saved);
+    return form.handleSubmit((input) => publishHymn(input, saved.baseVersion))();
+  }
+
+  return {
+    form,
+    ...editor,
+    saveDraft,
+    deleteHymn: baseVersion === null ? undefined : () => deleteHymn(baseVersion),
+  };
+}
+
+export type HymnEditorState = ReturnType<typeof useHymnEditor>;
