@@ -1,0 +1,5 @@
+import { LazyAdminScreen } from '@/components/app/LazyAdminScreen';
+
+export default function PublicationRoute() {
+  return <LazyAdminScreen name="PublicationScreen" />;
+}

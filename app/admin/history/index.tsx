@@ -1,0 +1,5 @@
+import { LazyAdminScreen } from '@/components/app/LazyAdminScreen';
+
+export default function HistoryRoute() {
+  return <LazyAdminScreen name="HistoryScreen" />;
+}

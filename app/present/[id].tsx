@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/app/Screen';
+import { MissingHymnState } from '@/components/reader/MissingHymnState';
+import { Presentation } from '@/components/reader/Presentation';
+import { OverlayHeader } from '@/components/ui/Overlay';
+import { formatHymnReference } from '@/domain/hymn';
+import { useGoBack } from '@/hooks/app/use-go-back';
+import { useKeyActions } from '@/hooks/app/use-key-actions';
+import { useHiddenSystemBars } from '@/hooks/reader/use-hidden-system-bars';
+import { useReader } from '@/hooks/reader/use-reader';
+import { useScreenWakeLock } from '@/hooks/reader/use-screen-wake-lock';
+
+export default function PresentScreen() {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const reader = useReader();
+  const { query, listPosition } = reader;
+  const hymn = query.data;
+  useScreenWakeLock(true);
+  useHiddenSystemBars(true);
+  useKeyActions({ Escape: goBack });
+
+  const title = hymn
+    ? `${formatHymnReference(hymn.songbookAbbr, hymn.number)} · ${hymn.title}`
+    : (listPosition?.entry.title ?? t('present.title'));
+  // A list's deleted hymn gets a slide, so that a clicker can step past it.
+  const lyrics = hymn === null && listPosition ? t('lists.unavailable') : hymn?.lyrics;
+
+  return (
+    <Screen title={title} isHeaderHidden>
+      <OverlayHeader title={title} onClose={goBack} />
+      {lyrics ? (
+        <Presentation
+          key={`${hymn?.id} ${listPosition?.entryIndex}`}
+          lyrics={lyrics}
+          reader={reader}
+        />
+      ) : (
+        <MissingHymnState reader={reader} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { type LayoutRectangle, StyleSheet, Text, type TextStyle, View } from 'react-native';
+
+const LINE_HEIGHT = 1.35;
+const PROBE_FONT_SIZE = 20;
+const MIN_FONT_SIZE = 8;
+const MAX_FONT_SIZE = 140;
+/** Unbroken lines are easier to sing, so they wrap only if they would be smaller than this. */
+const MIN_UNWRAPPED_FONT_SIZE = 36;
+const ROUNDING_MARGIN = 0.97;
+const AVERAGE_GLYPH_WIDTH = 0.62;
+/** Longer runs without a space are scripts that can break anywhere. */
+const MAX_WORD_LENGTH = 14;
+
+type Size = Pick<LayoutRectangle, 'width' | 'height'>;
+
+function estimateFontSize(text: string, probe: Size, area: Size): number {
+  const heightLimit = (PROBE_FONT_SIZE * area.height) / probe.height;
+  const unwrappedLimit = (PROBE_FONT_SIZE * area.width) / probe.width;
+  const wordLength = Math.min(
+    MAX_WORD_LENGTH,
+    Math.max(...text.split(/\s/).map((word) => word.length))
+  );
+  const wrappedLimit = area.width / (wordLength * AVERAGE_GLYPH_WIDTH);
+  const widthLimit = unwrappedLimit >= MIN_UNWRAPPED_FONT_SIZE ? unwrappedLimit : wrappedLimit;
+  return Math.floor(Math.min(MAX_FONT_SIZE, heightLimit, widthLimit) * ROUNDING_MARGIN);
+}
+
+interface FittedStanzaProps {
+  text: string;
+  area: Size;
+  style: TextStyle;
+}
+
+/** Shows `text` as large as fits in `area`. Mount it anew when either changes. */
+export function FittedStanza({ text, area, style }: FittedStanzaProps) {
+  const [fontSize, setFontSize] = useState<number | null>(null);
+  const [isFitted, setIsFitted] = useState(false);
+
+  function adjustFontSize(measured: Size) {
+    if (fontSize === null) return setFontSize(estimateFontSize(text, measured, area));
+    if (measured.height <= area.height || fontSize <= MIN_FONT_SIZE) return setIsFitted(true);
+    // The height of wrapped text grows with the square of the font size.
+    setFontSize(
+      Math.min(fontSize - 1, Math.ceil(fontSize * Math.sqrt(area.height / measured.height)))
+    );
+  }
+
+  const size = fontSize ?? PROBE_FONT_SIZE;
+  return (
+    <View style={[fontSize === null && styles.probe, { opacity: isFitted ? 1 : 0 }]}>
+      <Text
+        key={fontSize}
+        testID={isFitted ? 'present-stanza' : undefined}
+        allowFontScaling={false}
+        onLayout={(event) => adjustFontSize(event.nativeEvent.layout)}
+        style={[style, { fontSize: size, lineHeight: size * LINE_HEIGHT, textAlign: 'center' }]}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Wide enough that no line wraps, so that the first layout gives the text's natural size.
+  probe: { position: 'absolute', width: 10_000, alignItems: 'flex-start' },
+});

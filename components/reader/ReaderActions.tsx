@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { AddToSetlist } from '@/components/setlists/AddToSetlist';
+import { TextSettings } from '@/components/settings/TextSettings';
+import { IconButton } from '@/components/ui/IconButton';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useAdminSession } from '@/contexts/AdminSessionContext';
+import { useImmersiveState } from '@/contexts/ImmersiveContext';
+import { formatHymnForSharing } from '@/domain/hymn';
+import { useShareText } from '@/hooks/app/use-share-text';
+import type { ReaderParams } from '@/services/hymns/hymn-sequence';
+import type { HymnDetail } from '@/services/hymns/read-hymn';
+import { PinButton } from './PinButton';
+
+/** The window widths from which the header has room for an action that the menu also offers. */
+const MIN_WIDTHS = { immersive: 375, share: 600 };
+
+export function ReaderActions({ hymn, params }: { hymn: HymnDetail; params: ReaderParams }) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const { session } = useAdminSession();
+  const [, setIsImmersive] = useImmersiveState();
+  const shareText = useShareText();
+  const [panel, setPanel] = useState<'text' | 'menu' | 'addToList' | null>(null);
+
+  const immersiveAction = {
+    icon: 'expand-outline',
+    label: t('reader.immersive'),
+    onPress: () => setIsImmersive(true),
+  } as const;
+  const shareAction = {
+    icon: 'share-outline',
+    label: t('common.share'),
+    // iOS cannot present the share sheet over a modal that is closing, so the menu closes after.
+    onPress: () => shareText(formatHymnForSharing(hymn)).then(() => setPanel(null)),
+  } as const;
+
+  function openScreen(pathname: '/present/[id]' | '/admin/hymn/[id]') {
+    setPanel(null);
+    router.push({ pathname, params });
+  }
+
+  return (
+    <>
+      <IconButton
+        testID="reader-text"
+        icon="text"
+        color="onChrome"
+        label={t('reader.text')}
+        onPress={() => setPanel('text')}
+      />
+      {width / fontScale >= MIN_WIDTHS.immersive && (
+        <IconButton color="onChrome" {...immersiveAction} />
+      )}
+      {width / fontScale >= MIN_WIDTHS.share && <IconButton color="onChrome" {...shareAction} />}
+      <PinButton hymnId={hymn.id} />
+      <IconButton
+        testID="reader-menu"
+        icon="ellipsis-vertical"
+        color="onChrome"
+        label={t('reader.menu')}
+        onPress={() => setPanel('menu')}
+      />
+      {panel && (
+        <Sheet title={t(`reader.${panel}`)} onClose={() => setPanel(null)}>
+          {panel === 'text' && <TextSettings />}
+          {panel === 'addToList' && <AddToSetlist hymn={hymn} onDone={() => setPanel(null)} />}
+          {panel === 'menu' && (
+            <>
+              <MenuRow {...shareAction} />
+              <MenuRow
+                icon="list-outline"
+                label={t('reader.addToList')}
+                onPress={() => setPanel('addToList')}
+              />
+              <MenuRow {...immersiveAction} />
+              <MenuRow
+                icon="tv-outline"
+                label={t('present.title')}
+                onPress={() => openScreen('/present/[id]')}
+              />
+              {session && (
+                <MenuRow
+                  icon="create-outline"
+                  label={t('editor.editTitle')}
+                  onPress={() => openScreen('/admin/hymn/[id]')}
+                />
+              )}
+            </>
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { ReorderButtons } from '@/components/ui/ReorderButtons';
+import { moveItem } from '@/domain/arrays';
+import { MAX_SETLIST_ENTRIES, type SetlistEntry } from '@/domain/setlist';
+import { useOpenHymn } from '@/hooks/app/use-open-hymn';
+import { useResolvedEntries } from '@/hooks/setlists/use-resolved-entries';
+import { layout } from '@/theme/layout';
+import { spacing } from '@/theme/tokens';
+import { EntryRow } from './EntryRow';
+import { HymnPickerSheet } from './HymnPickerSheet';
+import { VersePickerSheet } from './VersePickerSheet';
+
+interface EntriesEditorProps {
+  entries: SetlistEntry[];
+  onChange(entries: SetlistEntry[]): void;
+}
+
+/** Adds, orders and removes the hymns of a reader's list or of a hymn board. */
+export function EntriesEditor({ entries, onChange }: EntriesEditorProps) {
+  const { t } = useTranslation();
+  const openHymn = useOpenHymn();
+  const resolvedEntries = useResolvedEntries(entries) ?? [];
+  const [isAdding, setIsAdding] = useState(false);
+  const [versesIndex, setVersesIndex] = useState(-1);
+  const versesEntry = entries[versesIndex];
+
+  return (
+    <View style={layout.stack}>
+      {resolvedEntries.length > 0 && (
+        <Card>
+          {resolvedEntries.map((entry, index) => (
+            <View key={entry.key}>
+              <EntryRow entry={entry} onPress={() => openHymn({ id: entry.hymnId })} />
+              <View style={styles.tools}>
+                <View style={[layout.chipRow, layout.fill]}>
+                  {entry.reference !== null && (
+                    <Chip
+                      label={t('lists.verses')}
+                      aria-label={`${t('lists.verses')}, ${entry.title}`}
+                      trailingIcon="chevron-down"
+                      onPress={() => setVersesIndex(index)}
+                    />
+                  )}
+                </View>
+                <ReorderButtons
+                  name={entry.title}
+                  index={index}
+                  itemCount={entries.length}
+                  onMove={(targetIndex) => onChange(moveItem(entries, index, targetIndex))}
+                />
+                <IconButton
+                  icon="trash-outline"
+                  color="danger"
+                  label={t('lists.removeEntry', { title: entry.title })}
+                  onPress={() => onChange(entries.filter((other) => other !== entries[index]))}
+                />
+              </View>
+            </View>
+          ))}
+        </Card>
+      )}
+      {entries.length < MAX_SETLIST_ENTRIES ? (
+        <Button icon="add" label={t('lists.addHymn')} onPress={() => setIsAdding(true)} />
+      ) : (
+        <AppText color="textMuted">{t('lists.full', { limit: MAX_SETLIST_ENTRIES })}</AppText>
+      )}
+      {isAdding && (
+        <HymnPickerSheet
+          onSelect={({ id, title }) => onChange([...entries, { hymnId: id, title, verses: null }])}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+      {versesEntry && (
+        <VersePickerSheet
+          entry={versesEntry}
+          onChange={(verses) =>
+            onChange(entries.map((entry) => (entry === versesEntry ? { ...entry, verses } : entry)))
+          }
+          onClose={() => setVersesIndex(-1)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.xs,
+  },
+});

@@ -1,0 +1,18 @@
+import { Card } from '@/components/ui/Card';
+import { useOpenHymn } from '@/hooks/app/use-open-hymn';
+import type { ResolvedEntry } from '@/hooks/setlists/use-resolved-entries';
+import { EntryRow } from './EntryRow';
+
+/** With `listId`, the Reader pages through the list. */
+export function EntryList({ entries, listId }: { entries: ResolvedEntry[]; listId?: string }) {
+  const openHymn = useOpenHymn();
+  const openEntry = (id: string, index: number) =>
+    openHymn(listId ? { id, list: listId, entry: String(index) } : { id });
+  return (
+    <Card>
+      {entries.map((entry, index) => (
+        <EntryRow key={entry.key} entry={entry} onPress={() => openEntry(entry.hymnId, index)} />
+      ))}
+    </Card>
+  );
+}

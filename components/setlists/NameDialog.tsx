@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { TextField } from '@/components/ui/TextField';
+import { MAX_SETLIST_NAME_LENGTH, setlistSchema } from '@/domain/setlist';
+import { useErrorText } from '@/hooks/app/use-error-text';
+import { layout } from '@/theme/layout';
+
+interface NameDialogProps {
+  title: string;
+  initialName?: string;
+  onSubmit(name: string): void;
+  onClose(): void;
+}
+
+export function NameDialog({ title, initialName = '', onSubmit, onClose }: NameDialogProps) {
+  const { t } = useTranslation();
+  const { describeIssue } = useErrorText();
+  const [name, setName] = useState(initialName);
+  const [error, setError] = useState<string>();
+
+  function submitName() {
+    const result = setlistSchema.shape.name.safeParse(name);
+    if (!result.success) return setError(describeIssue(result.error.issues[0]));
+    onClose();
+    onSubmit(result.data);
+  }
+
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      actions={<Button variant="primary" label={t('common.save')} onPress={submitName} />}
+    >
+      <View style={layout.gutters}>
+        <TextField
+          autoFocus
+          label={t('fields.name')}
+          placeholder={t('lists.namePlaceholder')}
+          maxLength={MAX_SETLIST_NAME_LENGTH}
+          value={name}
+          error={error}
+          onChangeText={setName}
+          onSubmitEditing={submitName}
+        />
+      </View>
+    </Dialog>
+  );
+}

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { useAdminSession } from '@/contexts/AdminSessionContext';
+import { useSignOut } from '@/hooks/app/use-sign-out';
+
+export function AccountCard() {
+  const { t } = useTranslation();
+  const { session } = useAdminSession();
+  const signOut = useSignOut();
+
+  if (!session) {
+    return (
+      <Card>
+        <MenuRow
+          testID="more-sign-in"
+          icon="log-in-outline"
+          label={t('signIn.title')}
+          detail={t('signIn.audience')}
+          trailingIcon="chevron-forward"
+          onPress={() => router.navigate('/sign-in')}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <MenuRow
+        icon="construct-outline"
+        label={t('admin.title')}
+        trailingIcon="chevron-forward"
+        onPress={() => router.navigate('/admin')}
+      />
+      <MenuRow
+        icon="log-out-outline"
+        label={t('signIn.signOut')}
+        detail={session.email}
+        onPress={signOut}
+      />
+    </Card>
+  );
+}
