@@ -28,7 +28,7 @@ export function listDividedForms(word: string): string[] {
   return forms;
 }
 
-/** Returns the folded letters of the Unicode block that `word` starts in. */
+/** Returns the folded letters among the 128 code points around the first one of `word`. */
 function getAlphabet(word: string): string[] {
   const blockStart = word.charCodeAt(0) - (word.charCodeAt(0) % UNICODE_BLOCK_SIZE);
   return Array.from({ length: UNICODE_BLOCK_SIZE }, (_, offset) =>

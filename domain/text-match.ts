@@ -2,7 +2,7 @@ import { foldText } from './fold';
 import { type TextRange, unfoldRanges } from './fold-ranges';
 import { alignWords, COSTS, NO_MATCH, type WordMatch } from './word-alignment';
 
-export interface CloseMatch {
+interface CloseMatch {
   /** How much the text differs from the query; see `COSTS`. */
   cost: number;
   ranges: TextRange[];

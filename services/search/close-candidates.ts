@@ -13,7 +13,6 @@ interface Postings {
   lyrics: string;
 }
 
-const MAX_CANDIDATE_COUNT = 30;
 const MIN_SCORE_FRACTION = 0.6;
 /** Stands in for the library's size in a clause's inverse document frequency. */
 const NOMINAL_HYMN_COUNT = 10_000;
@@ -43,7 +42,11 @@ function sumScores(clauses: Clause[], postings: Postings[], table: keyof Posting
 }
 
 /** Returns the hymns in `scope` that match the rarest and the most of `clauses`. */
-export async function findCandidates(scope: SearchScope, clauses: Clause[]): Promise<Candidate[]> {
+export async function findCandidates(
+  scope: SearchScope,
+  clauses: Clause[],
+  limit: number
+): Promise<Candidate[]> {
   const postings = await queryPostings(scope, clauses);
   const scoresByRowId = sumScores(clauses, postings, 'lyrics');
   sumScores(clauses, postings, 'headings').forEach((score, rowId) => {
@@ -54,10 +57,7 @@ export async function findCandidates(scope: SearchScope, clauses: Clause[]): Pro
 
   // Ties at the cut-off are all kept, so that songbook order decides between them, not row id.
   const scores = Float64Array.from(scoresByRowId.values()).sort().reverse();
-  const minScore = Math.max(
-    (scores[0] ?? 0) * MIN_SCORE_FRACTION,
-    scores[MAX_CANDIDATE_COUNT - 1] ?? 0
-  );
+  const minScore = Math.max((scores[0] ?? 0) * MIN_SCORE_FRACTION, scores[limit - 1] ?? 0);
   const entries: [rowId: number, score: number][] = [];
   scoresByRowId.forEach((score, rowId) => {
     if (score >= minScore) entries.push([rowId, score]);
@@ -67,6 +67,6 @@ export async function findCandidates(scope: SearchScope, clauses: Clause[]): Pro
     extraColumns: ['author', 'tune', 'lyrics'],
     sortKeys: ['score DESC'],
     params: [JSON.stringify(entries)],
-    limit: MAX_CANDIDATE_COUNT,
+    limit,
   });
 }

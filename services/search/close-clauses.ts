@@ -4,6 +4,9 @@ export interface Clause {
   weight: number;
 }
 
+/** This many words seldom occur together by chance. */
+const DISTINCTIVE_WORD_COUNT = 3;
+const PART_COUNT = 3;
 /** A pair repeats the evidence of its two words, so it counts for less than they do. */
 const PAIR_WEIGHT = 0.5;
 const MIN_STEM_LENGTH = 4;
@@ -11,6 +14,10 @@ const STEM_FRACTION = 0.6;
 
 function joinAlternatives(phrases: string[]): string {
   return phrases.map((phrase) => `"${phrase}"`).join(' OR ');
+}
+
+function formatNearGroup(phrases: string[], maxGap: number): string {
+  return `NEAR(${phrases.map((phrase) => `"${phrase}"`).join(' ')}, ${maxGap})`;
 }
 
 /** Returns a clause for each word and each pair of adjacent words, in any of their `spellings`. */
@@ -37,19 +44,38 @@ export function createWordClauses(words: string[], spellings: string[][]): Claus
   });
 }
 
-function splitIntoThirds(words: string[]): string[] {
-  const size = Math.round(words.length / 3);
-  const thirds = [words.slice(0, size), words.slice(size, -size), words.slice(-size)];
-  return thirds.map((third) => third.join(' '));
+/** Returns the bounds of `partCount` nearly equal parts of `words`. */
+function getPartBounds(words: string[], partCount: number): [start: number, end: number][] {
+  const size = words.length / partCount;
+  return Array.from({ length: partCount }, (_, index) => [
+    Math.round(index * size),
+    Math.round((index + 1) * size),
+  ]);
 }
 
-/** Returns a clause that matches `words` with any one third of them changed. */
-export function createTwoThirdsClause(words: string[]): Clause {
-  const [first, middle, last] = splitIntoThirds(words);
-  const outerThirds = `NEAR("${first}" "${last}", ${words.length})`;
-  return { expression: `"${first} ${middle}" OR "${middle} ${last}" OR ${outerThirds}`, weight: 1 };
+/** Returns clauses that each match `words` with one part changed, if the rest is distinctive. */
+export function createRemainderClauses(words: string[]): Clause[] {
+  if (words.length <= DISTINCTIVE_WORD_COUNT) return [];
+  const maxPartSize = words.length - DISTINCTIVE_WORD_COUNT;
+  const partCount = Math.max(PART_COUNT, Math.ceil(words.length / maxPartSize));
+  return getPartBounds(words, partCount).map(([start, end]) => {
+    const runs = [words.slice(0, start).join(' '), words.slice(end).join(' ')];
+    return { expression: formatNearGroup(runs.filter(Boolean), end - start + 1), weight: 1 };
+  });
 }
 
-export function createOneThirdClauses(words: string[]): Clause[] {
-  return splitIntoThirds(words).map((third) => ({ expression: `"${third}"`, weight: 1 }));
+/** Returns a clause for each part of `words`, if the parts are distinctive. */
+export function createPartClauses(words: string[]): Clause[] {
+  if (words.length < PART_COUNT * DISTINCTIVE_WORD_COUNT) return [];
+  return getPartBounds(words, PART_COUNT).map(([start, end]) => ({
+    expression: `"${words.slice(start, end).join(' ')}"`,
+    weight: 1,
+  }));
+}
+
+/** Returns a clause that matches the `knownWords` among `words`, close together in any order. */
+export function createKnownWordClauses(words: string[], knownWords: string[]): Clause[] {
+  if (words.length <= DISTINCTIVE_WORD_COUNT || knownWords.length < DISTINCTIVE_WORD_COUNT)
+    return [];
+  return [{ expression: formatNearGroup(knownWords, words.length), weight: 1 }];
 }

@@ -2,20 +2,26 @@ import { findCloseMatch } from '@/domain/text-match';
 import { type Candidate, findCandidates } from './close-candidates';
 import {
   type Clause,
-  createOneThirdClauses,
-  createTwoThirdsClause,
+  createKnownWordClauses,
+  createPartClauses,
+  createRemainderClauses,
   createWordClauses,
 } from './close-clauses';
 import type { PhraseSearch } from './exact-search';
 import { createResult, type IndexedResult } from './hymn-rows';
-import { findSpellings, findSuspectWords, MIN_TRUSTED_HYMN_COUNT } from './spellings';
+import {
+  findIndexedTerms,
+  findSpellings,
+  findSuspectWords,
+  MIN_TRUSTED_HYMN_COUNT,
+} from './spellings';
 
 const MIN_PHRASE_LENGTH = 4;
-/** From these lengths on, such a part of the phrase has three words and seldom occurs by chance. */
-const MIN_TWO_THIRDS_WORD_COUNT = 5;
-const MIN_ONE_THIRD_WORD_COUNT = 9;
 /** In a shorter phrase, the words that are typed correctly say too little about the hymn. */
 const MIN_UNCORRECTED_WORD_COUNT = 3;
+/** The longer the phrase, the fewer hymns come close to it and the more each alignment costs. */
+const SINGLE_WORD_CANDIDATE_LIMIT = 60;
+const MIN_CANDIDATE_LIMIT = 12;
 /** A match this close is taken to be the meant line, and ends the search. */
 const CONVINCING_COST_PER_WORD = 0.5;
 
@@ -48,26 +54,26 @@ function matchCandidate(candidate: Candidate, words: string[]): RankedResult | u
   return matches.sort(compareResults)[0];
 }
 
-/** Returns the sets of clauses to try in turn, each slower and more tolerant than the last. */
-function listAttempts({ database, found }: PhraseSearch, words: string[]) {
-  const isCorrectedFirst =
-    words.length < MIN_UNCORRECTED_WORD_COUNT && found.length < MIN_TRUSTED_HYMN_COUNT;
-  const attempts: (() => Promise<Clause[]>)[] = [];
-  if (words.length >= MIN_TWO_THIRDS_WORD_COUNT) {
-    attempts.push(async () => [createTwoThirdsClause(words)]);
+/** Returns the clause builders to try in turn, each slower and more tolerant than the last. */
+function listAttempts(
+  { database, found }: PhraseSearch,
+  words: string[]
+): (() => Clause[] | Promise<Clause[]>)[] {
+  const createSpellingClauses = async (suspectWords: string[]) =>
+    createWordClauses(words, await findSpellings(database, words, suspectWords));
+  if (words.length < MIN_UNCORRECTED_WORD_COUNT && found.length < MIN_TRUSTED_HYMN_COUNT) {
+    return [async () => createSpellingClauses(await findSuspectWords(database, words))];
   }
-  if (words.length >= MIN_ONE_THIRD_WORD_COUNT) {
-    attempts.push(async () => createOneThirdClauses(words));
-  }
-  if (!isCorrectedFirst) {
-    attempts.push(async () => createWordClauses(words, await findSpellings(database, words, [])));
-  }
-  attempts.push(async () => {
-    const suspectWords = await findSuspectWords(database, words);
-    if (suspectWords.length === 0 && !isCorrectedFirst) return [];
-    return createWordClauses(words, await findSpellings(database, words, suspectWords));
-  });
-  return attempts;
+  return [
+    () => createRemainderClauses(words),
+    () => createPartClauses(words),
+    async () => createKnownWordClauses(words, [...(await findIndexedTerms(database, words))]),
+    () => createSpellingClauses([]),
+    async () => {
+      const suspectWords = await findSuspectWords(database, words);
+      return suspectWords.length > 0 ? createSpellingClauses(suspectWords) : [];
+    },
+  ];
 }
 
 /** Finds the hymns that nearly hold the phrase: the index proposes them, and their text decides. */
@@ -76,13 +82,19 @@ export async function searchCloseMatches(search: PhraseSearch): Promise<IndexedR
   if (phrase.length < MIN_PHRASE_LENGTH) return [];
   const words = phrase.split(' ');
   const convincingCost = words.length * CONVINCING_COST_PER_WORD;
-  const checkedIds = new Set<string>();
+  const candidateLimit = Math.max(
+    MIN_CANDIDATE_LIMIT,
+    Math.ceil(SINGLE_WORD_CANDIDATE_LIMIT / words.length)
+  );
+  // Each candidate joins `found`, so that a later attempt proposes other hymns.
+  const scope = { ...search, found: [...found] };
   const matches: RankedResult[] = [];
 
   for (const createClauses of listAttempts(search, words)) {
-    for (const candidate of await findCandidates(search, await createClauses())) {
-      if (checkedIds.has(candidate.id)) continue;
-      checkedIds.add(candidate.id);
+    const clauses = await createClauses();
+    if (clauses.length === 0) continue;
+    for (const candidate of await findCandidates(scope, clauses, candidateLimit)) {
+      scope.found.push(candidate);
       const match = matchCandidate(candidate, words);
       if (match) matches.push(match);
     }

@@ -8,10 +8,11 @@ import {
   queryHymnRows,
   type SearchScope,
 } from './hymn-rows';
+import { getPhraseExpressions, type IndexProbe } from './index-probe';
 import type { SearchField } from './types';
 
-export interface PhraseSearch extends SearchScope, FilterNames {
-  /** Folded text. It holds no quotation mark, so within quotes FTS5 reads it as plain words. */
+export interface PhraseSearch extends SearchScope, FilterNames, IndexProbe {
+  /** The folded query. */
   phrase: string;
   limit: number;
 }
@@ -35,6 +36,7 @@ export function createPhraseResults(
 }
 
 export async function searchTitles(search: PhraseSearch): Promise<IndexedResult[]> {
+  if (!search.hasTitleMatch) return [];
   const { phrase, limit } = search;
   const rows = await queryHymnRows<{ text: string }>(search, {
     source: 'SELECT rowid AS row_id FROM search_headings(?1)',
@@ -44,7 +46,7 @@ export async function searchTitles(search: PhraseSearch): Promise<IndexedResult[
       "instr(' ' || title_key || ' ', ' ' || ?2 || ' ') > 0 DESC",
       'instr(title_key, ?2) = 1 DESC',
     ],
-    params: [`title : "${phrase}" *`, phrase],
+    params: [getPhraseExpressions(phrase).title, phrase],
     limit,
   });
   return createPhraseResults(rows, 'title', phrase);
@@ -88,11 +90,12 @@ export async function searchCategories(search: PhraseSearch): Promise<IndexedRes
 }
 
 export async function searchCredits(search: PhraseSearch): Promise<IndexedResult[]> {
+  if (!search.hasCreditMatch) return [];
   const { phrase, limit } = search;
   const rows = await queryHymnRows<{ author: string | null; tune: string | null }>(search, {
     source: 'SELECT rowid AS row_id FROM search_headings(?1)',
     extraColumns: ['author', 'tune'],
-    params: [`{author tune} : "${phrase}" *`],
+    params: [getPhraseExpressions(phrase).credit],
     limit,
   });
   const creditRows = rows.map((row) => {
@@ -100,4 +103,25 @@ export async function searchCredits(search: PhraseSearch): Promise<IndexedResult
     return { ...row, text: (isAuthorMatch ? row.author : row.tune) ?? '' };
   });
   return createPhraseResults(creditRows, 'credit', phrase);
+}
+
+export async function searchLyrics(search: PhraseSearch): Promise<IndexedResult[]> {
+  const { phrase, limit, lyricsShortlist: shortlist } = search;
+  if (shortlist?.length === 0) return [];
+  const { prefix, wholeWords } = getPhraseExpressions(phrase);
+  const rows = await queryHymnRows<{ text: string }>(search, {
+    source: shortlist
+      ? 'SELECT value AS row_id FROM json_each(?1)'
+      : 'SELECT rowid AS row_id FROM search_lyrics(?1)',
+    extraColumns: ['lyrics AS text'],
+    sortKeys: [
+      'hit.row_id IN (SELECT rowid FROM search_lyrics(?2)) DESC',
+      'instr(first_line_key, ?3) = 1 DESC',
+    ],
+    params: [shortlist ? JSON.stringify(shortlist) : prefix, wholeWords, phrase],
+    limit: shortlist?.length ?? limit,
+  });
+  return createPhraseResults(rows, 'lyrics', phrase)
+    .filter(({ snippet }) => snippet !== null)
+    .slice(0, limit);
 }

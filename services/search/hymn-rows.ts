@@ -11,8 +11,8 @@ export type IndexedResult = SearchResult & { rowId: number };
 export interface SearchScope {
   database: SqlExecutor;
   selection: FilterSelection;
-  /** The results of earlier steps, which are left out. */
-  found: IndexedResult[];
+  /** The hymns that earlier steps returned, which are left out. */
+  found: { rowId: number }[];
 }
 
 export interface HymnRow {

@@ -2,10 +2,16 @@ import type { FilterSelection } from '@/domain/filters';
 import { foldText } from '@/domain/fold';
 import type { SqlDatabase } from '@/lib/sqlite/types';
 import { searchCloseMatches } from './close-search';
-import { searchCategories, searchCredits, searchSongbooks, searchTitles } from './exact-search';
+import {
+  searchCategories,
+  searchCredits,
+  searchLyrics,
+  searchSongbooks,
+  searchTitles,
+} from './exact-search';
 import { getFilterNames } from './filter-names';
 import { MAX_RESULT_COUNT } from './hymn-rows';
-import { searchLyrics } from './lyrics-search';
+import { probeIndex } from './index-probe';
 import { searchByNumber } from './number-search';
 import type { SearchResponse } from './types';
 
@@ -39,10 +45,11 @@ export async function searchHymns(
   const { results, jump } = await searchByNumber(scope, queryStart, names.songbooks);
   // "23" may mean the title "Psalm 23", but never a verse number or an author's dates.
   const steps = results.length > 0 || VERSE_NUMBER.test(phrase) ? [searchTitles] : TEXT_STEPS;
+  const search = { ...scope, ...names, ...(await probeIndex(database, phrase)), phrase };
   for (const searchStep of steps) {
     const limit = MAX_RESULT_COUNT - results.length;
     if (limit === 0) break;
-    results.push(...(await searchStep({ ...scope, ...names, found: results, phrase, limit })));
+    results.push(...(await searchStep({ ...search, found: results, limit })));
   }
   return { results: results.map(({ rowId: _rowId, ...result }) => result), jump };
 }

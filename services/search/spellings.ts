@@ -12,7 +12,8 @@ function canVary(word: string): boolean {
   return word.length >= MIN_VARIED_LENGTH && word.length <= MAX_VARIED_LENGTH;
 }
 
-async function findIndexedTerms(database: SqlExecutor, terms: string[], minHymnCount: number) {
+/** Returns the `terms` that occur in at least `minHymnCount` hymns. */
+export async function findIndexedTerms(database: SqlExecutor, terms: string[], minHymnCount = 1) {
   const offset = minHymnCount - 1;
   const rows = await database.queryRows<{ value: string }>(
     `SELECT value FROM json_each(?)
@@ -47,6 +48,6 @@ export async function findSpellings(
     const edits = suspectWords.includes(word) ? listSingleEdits(word) : [];
     return [...new Set([word, ...listElidedForms(word), ...dividedForms, ...edits])];
   });
-  const indexedTerms = await findIndexedTerms(database, forms.flat(), 1);
+  const indexedTerms = await findIndexedTerms(database, forms.flat());
   return forms.map((wordForms) => wordForms.filter((form) => indexedTerms.has(form)));
 }
