@@ -11,7 +11,8 @@ import { buildSqliteWorker } from './build-sqlite-worker';
 const PROJECT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const COMPRESSIBLE_FILE = /\.(?:html|js|css|json|webmanifest|wasm|ttf|svg|ico)$/;
 /** Paths that the server answers itself. Every other navigation gets the app. */
-const SERVER_PATH = /^\/(?:auth|boards|changes|filters|health|hymns|meta)(?:[/?]|$)/;
+const SERVER_PATH =
+  /^\/(?:auth|boards|catalog|changes|exports|filters|health|history|hymns|imports|meta|songbooks)(?:[/?]|$)/;
 
 async function exportApp(outputDirectory: string): Promise<void> {
   const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');

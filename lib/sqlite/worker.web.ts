@@ -9,7 +9,8 @@ import { createMemoryFile, createWasmBackend } from './wasm-backend';
 Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
 
 const isTabHidden = createObservable(false);
-const sqliteModule = initializeSqlite();
+// The build gives the wasm file the same base name as this script.
+const sqliteModule = initializeSqlite({ locateFile: () => import.meta.url.replace(/js$/, 'wasm') });
 const opfsBackend = openOpfsBackend(sqliteModule, isTabHidden).catch(() => null);
 
 const workerApi = {

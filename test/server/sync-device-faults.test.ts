@@ -100,12 +100,15 @@ test('a truncated database file is replaced', async () => {
 test.each([
   ['a read', () => readCopy(scenario.device.database)],
   ['a sync', () => scenario.device.sync.syncNow().then(() => readCopy(scenario.device.database))],
-])('the next sync succeeds if any page is corrupt and %s comes first', async (_name, useDevice) => {
-  const content = await scenario.device.driver.readFile();
-  const [{ page_size: pageSize }] = await scenario.device.database.queryRows('PRAGMA page_size');
-  for (let offset = 0; offset < content.length; offset += pageSize) {
-    await replaceFile(content.slice().fill(0xee, offset, offset + pageSize));
-    await useDevice();
-    await scenario.expectSuccessfulSync();
+])(
+  'the next sync succeeds if any page is corrupt and %s comes first',
+  async (_name, runFirstAction) => {
+    const content = await scenario.device.driver.readFile();
+    const [{ page_size: pageSize }] = await scenario.device.database.queryRows('PRAGMA page_size');
+    for (let offset = 0; offset < content.length; offset += pageSize) {
+      await replaceFile(content.slice().fill(0xee, offset, offset + pageSize));
+      await runFirstAction();
+      await scenario.expectSuccessfulSync();
+    }
   }
-});
+);

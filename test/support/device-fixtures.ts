@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { createHymnFormValues } from '@/domain/hymn-form';
 import { openHymnDatabase } from '@/services/database/open-hymn-database';
+import * as draftSchemas from '@/services/preferences/draft-schemas';
 import * as preferenceSchemas from '@/services/preferences/schemas';
 import { replaceLibraryCopy } from '@/services/sync/library-copy';
 import { buildLibrary } from './corpus-database';
@@ -23,6 +25,12 @@ const SONGBOOK = {
   ],
 };
 const ENTRIES = [{ hymnId: 'SB-2', title: 'The Harbour Light', verses: [1] }];
+const BOARD = { id: 'board', name: 'Sunday', date: '2027-01-10', entries: ENTRIES, version: 1 };
+const LIBRARY = { ...buildLibrary([SONGBOOK]), boards: [BOARD] };
+
+function buildDrafts(values) {
+  return [{ key: 'new', id: 'draft', baseVersion: 1, baseValues: values, values }];
+}
 
 /** A value other than the default for every field of every preference. */
 export const SAMPLE_PREFERENCES = {
@@ -51,6 +59,9 @@ export const SAMPLE_PREFERENCES = {
     after: { 'SB-2': 2, 'SB-3': 3 },
     createdAt: 4,
   },
+  hymnDrafts: buildDrafts(createHymnFormValues(LIBRARY.hymns[0])),
+  filterDrafts: buildDrafts(LIBRARY.filters),
+  boardDrafts: buildDrafts(BOARD),
 };
 
 export function getDatabaseFixtureUrl(version: number): URL {
@@ -64,7 +75,7 @@ export function getPreferencesFixtureUrl(version: number): URL {
 /** Returns the JSON Schema of each preference. */
 export function describePreferenceShapes() {
   return Object.fromEntries(
-    Object.entries(preferenceSchemas)
+    Object.entries({ ...preferenceSchemas, ...draftSchemas })
       .filter(([name]) => name.endsWith('Schema'))
       .map(([name, schema]) => [name, z.toJSONSchema(schema, { io: 'input' })])
   );
@@ -73,7 +84,6 @@ export function describePreferenceShapes() {
 /** Returns a database in the current format that has a value in every column. */
 export async function createSampleDatabase(driver) {
   const { database } = await openHymnDatabase(driver);
-  const board = { id: 'board', name: 'Sunday', date: '2027-01-10', entries: ENTRIES, version: 1 };
-  await replaceLibraryCopy(database, { ...buildLibrary([SONGBOOK]), boards: [board] });
+  await replaceLibraryCopy(database, LIBRARY);
   return database;
 }
