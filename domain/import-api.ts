@@ -32,8 +32,8 @@ export const IMPORT_MESSAGES = {
   number_taken: '{{reference}} is already a different hymn, "{{title}}".',
   duplicate_hymn: 'The hymn is already in this import, as "{{title}}".',
   songbook_full: 'The songbook has no number left after its last one.',
-  field_too_long: 'The {{field}} is over the length limit of {{limit}}.',
-  invalid_field: 'The {{field}} is not valid: {{value}}',
+  field_too_long: 'The field "{{field}}" is over the length limit of {{limit}}.',
+  invalid_field: 'The field "{{field}}" is not valid: {{value}}',
   // Notes, which do not block the import.
   languages_left_out: 'Only {{language}} was taken. Left out: {{others}}.',
   text_left_out: 'Text that belongs to no hymn was left out, starting with "{{text}}".',

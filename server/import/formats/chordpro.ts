@@ -1,48 +1,20 @@
 import { collapseWhitespace, splitLines } from '@/server/import/containers/text';
 import { mapInSlices, yieldIfDue } from '@/server/import/event-loop';
 import { assertHymnCount } from '@/server/import/limits';
+import { createMessage } from '@/server/import/messages';
 import type { SourceHymn } from '@/server/import/types';
+import { type Directive, parseDirective } from './chordpro-directives';
 import { formatSections, parseLabelLine, type Section } from './sections';
 import { applyNumberedTitle, joinNames, listCategories } from './song-metadata';
 
-const TYPICAL_DIRECTIVE = /^[ \t]{0,8}\{ ?(?:(?:title|t|key|c|comment) ?[: ]|so[cv]\b|start_of_)/im;
-/** The name, an optional selector such as "-guitar" or "-guitar!", and the value. */
-const DIRECTIVE = /^\s*(\w*)(-\w+!?)?[\s:]*(.*)$/s;
 /** Chords, markup tags and metadata references. */
 const UNSUNG_TEXT = /\[[^[\]]*\]|<\/?[a-z][^<>]*>|%\{[^{}]*\}/gi;
 const INLINE_DIRECTIVE = /\{[^{}]*\}/g;
+const TRAILING_REMARK = / ?\([^()\d]*\)$/;
+/** Four words in a row, which tablature never has. */
+const PHRASE = /(?:\p{L}{2,20} ){3}\p{L}{2}/u;
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 const NOTATION_ENVIRONMENTS = ['tab', 'grid', 'grille', 'abc', 'ly', 'svg', 'strum'];
-
-const NAME_BY_ALIAS = new Map(
-  Object.entries({
-    t: 'title',
-    ns: 'new_song',
-    c: 'comment',
-    ci: 'comment',
-    cb: 'comment',
-    comment_italic: 'comment',
-    comment_box: 'comment',
-    highlight: 'comment',
-    soc: 'start_of_chorus',
-    sov: 'start_of_verse',
-    sob: 'start_of_bridge',
-    sot: 'start_of_tab',
-    sog: 'start_of_grid',
-    eoc: 'end_of_chorus',
-    eov: 'end_of_verse',
-    eob: 'end_of_bridge',
-    eot: 'end_of_tab',
-    eog: 'end_of_grid',
-  })
-);
-
-interface Directive {
-  name: string;
-  value: string;
-  /** False for a directive that is meant only for a certain instrument or user. */
-  isSelected: boolean;
-}
 
 interface Song {
   metadata: Directive[];
@@ -52,16 +24,8 @@ interface Song {
   environment?: 'notation' | 'labelled';
   hasChorusEnvironment?: boolean;
   hasTitle?: boolean;
-}
-
-function parseDirective(content: string): Directive {
-  const [, writtenName = '', selector, value = ''] = DIRECTIVE.exec(content) ?? [];
-  const name = writtenName.toLowerCase();
-  return {
-    name: NAME_BY_ALIAS.get(name) ?? name,
-    value: value.trim().replace(/^(?:label=)?"([^"]*)"$/, '$1'),
-    isSelected: !selector || selector.endsWith('!'),
-  };
+  /** The first line of words within tablature or a score, which the admin may want to add. */
+  leftOutText?: string;
 }
 
 function openSection(song: Song, label: string | null): Section {
@@ -108,7 +72,7 @@ function applyDirective(song: Song, directive: Directive): void {
   } else if (name === 'chorus') {
     addCue(song, parseLabelLine(value)?.label ?? 'Chorus');
   } else if (name === 'comment') {
-    const section = parseLabelLine(value);
+    const section = parseLabelLine(value.replace(TRAILING_REMARK, ''));
     if (section && !song.environment) addLabel(song, section);
   } else {
     song.metadata.push(name === 'meta' ? parseDirective(value) : directive);
@@ -116,6 +80,7 @@ function applyDirective(song: Song, directive: Directive): void {
 }
 
 function applyTextLine(song: Song, line: string): void {
+  if (song.environment === 'notation' && PHRASE.test(line)) song.leftOutText ??= line;
   if (song.environment === 'notation' || line.startsWith('#')) return;
   const section = parseLabelLine(line);
   const text = collapseWhitespace(line.replace(UNSUNG_TEXT, '').replace(INLINE_DIRECTIVE, ''));
@@ -128,7 +93,7 @@ function applyTextLine(song: Song, line: string): void {
   }
 }
 
-function createHymn({ metadata, sections }: Song): SourceHymn {
+function createHymn({ metadata, sections, leftOutText }: Song): SourceHymn {
   const getValues = (...names: string[]) =>
     metadata.filter(({ name, value }) => value && names.includes(name)).map(({ value }) => value);
   return {
@@ -140,11 +105,8 @@ function createHymn({ metadata, sections }: Song): SourceHymn {
       joinNames(getValues('author', 'lyricist', 'composer')) ?? joinNames(getValues('artist')),
     tune: getValues('tune')[0],
     copyright: getValues('copyright')[0],
+    notes: leftOutText ? [createMessage('text_left_out', { text: leftOutText })] : [],
   };
-}
-
-export function isChordPro(text: string): boolean {
-  return TYPICAL_DIRECTIVE.test(text);
 }
 
 export async function readChordPro(text: string, fileName: string): Promise<SourceHymn[]> {

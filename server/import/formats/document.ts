@@ -40,9 +40,17 @@ function opensStanza({ text }: DocumentLine): boolean {
   return matchVerseNumber(text) !== null || matchLabel(text) !== null;
 }
 
-function endsHymn(line: DocumentLine): boolean {
-  const isSectionTitle = line.emphasis === 'heading' && !opensStanza(line);
-  return isSectionTitle || INDEX_TITLE.test(line.text) || isIndexEntry(line.text);
+/** Returns the index of the section title or the book's index that follows the lyrics, or -1. */
+function findEndOfLyrics(body: DocumentLine[]): number {
+  const firstPlainIndex = body.findIndex(({ text, emphasis }) => text && emphasis !== 'heading');
+  const hasTitles = body.some(({ emphasis }) => emphasis === 'heading');
+  const lastStanzaIndex = hasTitles ? body.findLastIndex(opensStanza) : -1;
+  return body.findIndex(({ text, emphasis }, index) => {
+    const isSectionTitle = emphasis === 'heading' && index > lastStanzaIndex;
+    return (
+      index > firstPlainIndex && (isSectionTitle || INDEX_TITLE.test(text) || isIndexEntry(text))
+    );
+  });
 }
 
 function takeCredit(credits: Entry['credits'], text: string): boolean {
@@ -56,19 +64,18 @@ function takeCredit(credits: Entry['credits'], text: string): boolean {
   return false;
 }
 
-function readEntry(heading: NumberedLine, body: DocumentLine[]): Entry {
-  const entry: Entry = { heading, credits: {}, blocks: [], trailingText: undefined };
-  let followsGap = true;
-  let hasPlainText = false;
-  for (const line of body) {
-    if (takeCredit(entry.credits, line.text)) continue;
-    if (hasPlainText && endsHymn(line)) return { ...entry, trailingText: line.text };
-    if (line.text && followsGap) entry.blocks.push([]);
-    if (line.text) entry.blocks.at(-1)?.push(line);
-    followsGap = !line.text;
-    hasPlainText ||= line.text !== '' && line.emphasis !== 'heading';
-  }
-  return entry;
+function readEntry(heading: NumberedLine, lines: DocumentLine[]): Entry {
+  const credits: Entry['credits'] = {};
+  const body = lines.filter(({ text }) => !takeCredit(credits, text));
+  const endIndex = findEndOfLyrics(body);
+  const [trailingLine] = endIndex < 0 ? [] : body.splice(endIndex);
+
+  const blocks: DocumentLine[][] = [];
+  body.forEach((line, index) => {
+    if (line.text && !body[index - 1]?.text) blocks.push([]);
+    if (line.text) blocks.at(-1)?.push(line);
+  });
+  return { heading, credits, blocks, trailingText: trailingLine?.text };
 }
 
 /** Tells whether the line below an untitled heading is set apart from the lyrics, as a title is. */

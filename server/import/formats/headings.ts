@@ -2,7 +2,7 @@ import { yieldIfDue } from '@/server/import/event-loop';
 import type { NumberedLine } from './numbered-lines';
 
 const BEAM_WIDTH = 8;
-const MAX_VERSE_NUMBER_JUMP = 10;
+const USUAL_MAX_VERSE_COUNT = 10;
 const UNFINISHED_SENTENCE = /[,;，；،]$/;
 
 /** How unusual each observation is in a hymnbook. Only the relative sizes matter. */
@@ -11,6 +11,7 @@ const COSTS = {
   repeatedHymnNumber: 2.5,
   fallingHymnNumber: 4.5,
   changedStyle: 1.5,
+  headingInVerseStyle: 3,
   headingWithoutGap: 1.5,
   unfinishedTitle: 1,
   hymnWithoutLyrics: 3,
@@ -20,6 +21,7 @@ const COSTS = {
   unnumberedFirstVerse: 1,
   irregularVerseNumber: 4,
   implausibleVerseNumber: 8,
+  highVerseNumber: 1,
   oneLineVerse: 1,
   markedVerse: 10,
 };
@@ -32,6 +34,7 @@ interface Reading {
   previous: Reading | null;
   verseNumber: number;
   verseStyle: string | null;
+  hasVerseOne: boolean;
   hasLyrics: boolean;
 }
 
@@ -54,8 +57,14 @@ function getClosingCost({ cost, heading, hasLyrics }: Reading): number {
 function readAsHeading(reading: Reading, line: NumberedLine): Reading {
   const { heading, verseStyle } = reading;
   let cost = getClosingCost(reading);
-  if (heading) cost += getHymnNumberCost(heading, line);
-  if (heading && heading.style !== line.style) cost += COSTS.changedStyle;
+  if (heading) {
+    const numberCost = getHymnNumberCost(heading, line);
+    cost += numberCost;
+    // A line that breaks both the sequence and the style is hardly a heading.
+    if (line.style !== heading.style) cost += numberCost + COSTS.changedStyle;
+    if (line.style !== heading.style && line.style === verseStyle)
+      cost += COSTS.headingInVerseStyle;
+  }
   if (!line.followsGap && !line.isMarked) cost += COSTS.headingWithoutGap;
   if (isUnfinishedSentence(line.text)) cost += COSTS.unfinishedTitle;
   return {
@@ -63,6 +72,7 @@ function readAsHeading(reading: Reading, line: NumberedLine): Reading {
     heading: line,
     previous: reading,
     verseNumber: 0,
+    hasVerseOne: false,
     verseStyle,
     hasLyrics: line.hasBody,
   };
@@ -71,7 +81,7 @@ function readAsHeading(reading: Reading, line: NumberedLine): Reading {
 function getVerseNumberCost({ verseNumber, hasLyrics }: Reading, line: NumberedLine): number {
   if (line.number === verseNumber + 1) return 0;
   if (line.number === 2 && verseNumber === 0 && hasLyrics) return COSTS.unnumberedFirstVerse;
-  const isImplausible = line.followsGap && line.number > verseNumber + MAX_VERSE_NUMBER_JUMP;
+  const isImplausible = line.followsGap && line.number > verseNumber + USUAL_MAX_VERSE_COUNT;
   return isImplausible ? COSTS.implausibleVerseNumber : COSTS.irregularVerseNumber;
 }
 
@@ -88,13 +98,17 @@ function readAsText(reading: Reading, line: NumberedLine): Reading {
 
   let cost = reading.cost + numberCost;
   if (line.isMarked) cost += COSTS.markedVerse;
-  if (line.text && line.followsGap && line.precedesGap) cost += COSTS.oneLineVerse;
+  const hasVerseOne = reading.hasVerseOne || line.number === 1;
+  // Otherwise a whole book without verse numbers could pass for the verses of its first hymn.
+  if (!hasVerseOne && line.number > USUAL_MAX_VERSE_COUNT) cost += COSTS.highVerseNumber;
+  if (line.text && line.precedesGap && line.hasBody) cost += COSTS.oneLineVerse;
   const isNewStyle = line.style !== reading.verseStyle;
   if (isNewStyle && (reading.verseStyle || line.style === reading.heading.style)) {
     cost += COSTS.changedStyle;
   }
   const hasLyrics = reading.hasLyrics || line.hasBody || line.text !== '';
-  return { ...reading, cost, verseNumber: line.number, verseStyle: line.style, hasLyrics };
+  const verse = { verseNumber: line.number, verseStyle: line.style };
+  return { ...reading, ...verse, cost, hasVerseOne, hasLyrics };
 }
 
 /** Returns the cheapest readings. Of two in the same state, the costlier can never win. */
@@ -119,7 +133,15 @@ function pruneReadings(readings: Reading[]): Reading[] {
  */
 export async function selectHeadings(numberedLines: NumberedLine[]): Promise<NumberedLine[]> {
   let readings: Reading[] = [
-    { cost: 0, heading: null, previous: null, verseNumber: 0, verseStyle: null, hasLyrics: false },
+    {
+      cost: 0,
+      heading: null,
+      previous: null,
+      verseNumber: 0,
+      hasVerseOne: false,
+      verseStyle: null,
+      hasLyrics: false,
+    },
   ];
   for (const line of numberedLines) {
     readings = pruneReadings(

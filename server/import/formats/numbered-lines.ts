@@ -53,6 +53,8 @@ function parseNumberedLine(lines: DocumentLine[], lineIndex: number): NumberedLi
   const { bracket = '', digits = '', suffix = '', separator = '' } = match.groups;
   const word = match.groups.word?.toLowerCase() ?? '';
   if (word && (matchLabel(word) || PAGE_WORD.test(word))) return null;
+  // Scanned books often have a zero in place of the word "O".
+  if (match[0] === '0') return null;
 
   const text = line.slice(match[0].length).trim();
   return {
@@ -70,12 +72,17 @@ function parseNumberedLine(lines: DocumentLine[], lineIndex: number): NumberedLi
   };
 }
 
+function rateStep(previousNumber: number, number: number): number {
+  if (number <= previousNumber) return -1;
+  return number === previousNumber + 1 ? 1 : 0;
+}
+
 /** Returns the words, such as "SB" or "Psalm", after which the numbers mostly count up by one. */
 function findCountingWords(numberedLines: NumberedLine[]): Set<string> {
   const tallies = new Map<string, { lastNumber: number; balance: number }>();
   for (const { word, number } of numberedLines) {
     const tally = tallies.get(word);
-    const balance = tally ? tally.balance + (number === tally.lastNumber + 1 ? 1 : -1) : 0;
+    const balance = tally ? tally.balance + rateStep(tally.lastNumber, number) : 0;
     tallies.set(word, { lastNumber: number, balance });
   }
   return new Set([...tallies].filter(([, { balance }]) => balance > 0).map(([word]) => word));

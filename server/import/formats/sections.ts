@@ -29,7 +29,7 @@ export interface NamedSection {
 
 /** Returns the empty section that `line` opens, or null unless it is a label such as "Verse 2". */
 export function parseLabelLine(line: string): Section | null {
-  const match = matchLabel(line);
+  const match = matchLabel(line.replaceAll('\u00a0', ' '));
   if (!match || match.remainder) return null;
   return { label: match.label.role === 'verse' ? null : match.label.text, lines: [] };
 }

@@ -4,9 +4,9 @@ import type { SourceHymn } from '@/server/import/types';
 
 /** "012 Title", "12. Title", "Hymn 12a - Title" or "12_Title", but not "10,000 Reasons". */
 const LEADING_NUMBER =
-  /^(?:hymn |no\.? ?|#)?(?<number>\d{1,5}[a-z]?)(?: ?[-–—.:)_] ?| )(?<title>[^\d\s].*)$/i;
+  /^(?:hymn\s|no\.?\s?|#)?(?<number>\d{1,5}[a-z]?)(?:\s?[-–—.:)_]\s{0,3}|\s{1,3})(?<title>[^\d\s].*)$/i;
 /** "Title (12)" or "Title #12", but not "Psalm 23" or "Title (1779)". */
-const TRAILING_NUMBER = /^(?<title>.*\S) (?:#|\((?=\d{1,3}\)))(?<number>\d{1,5})\)?$/;
+const TRAILING_NUMBER = /^(?<title>.*\S)\s(?:#|\((?=\d{1,3}\)))(?<number>\d{1,5})\)?$/;
 const NUMBER_ALONE = /^(?:hymn ?)?(?<number>\d{1,5}[a-z]?)$/i;
 /** An OpenSong file has no extension, so a full stop in its name may be part of the title. */
 const EXTENSION = /\.[a-z]{2,8}$|\.[A-Z]{3}$/;

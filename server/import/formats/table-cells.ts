@@ -5,7 +5,7 @@ import { formatSections, getSectionLabel, parseLabelLine, splitSections } from '
 const FORMULA = /^'*[-=+@＝＋－＠]/;
 const LIST_ITEM = /(?:\\.|[^;\\]){1,1000}/g;
 /** A section tag of a projection program, such as "[1]", "[V2]" or "[C]". */
-const SECTION_TAG = /^\[([a-z]|[a-z]?\d{1,2})\] *$/im;
+const SECTION_TAG = /^\[([a-z]|[a-z]?\d{1,2})\]$/i;
 /** A line of chords, which the same programs mark with a full stop. */
 const CHORD_LINE = /^\. *[A-H][#b\w/+]{0,7}(?: +[A-H][#b\w/+]{0,7}){0,30} *(?:\r?\n|$)/gm;
 
@@ -39,8 +39,7 @@ function parseSectionTag(line: string) {
 
 /** Removes a projection program's chords, and turns its section tags into labels. */
 export function parseTypedLyrics(cell: string): string {
-  const text = cell.replace(CHORD_LINE, '');
-  const lines = splitLines(text).map((line) => line.trim());
-  if (!SECTION_TAG.test(text)) return lines.join('\n');
+  const lines = splitLines(cell.replace(CHORD_LINE, '')).map((line) => line.trim());
+  if (!SECTION_TAG.test(lines[0] ?? '')) return lines.join('\n');
   return formatSections(splitSections(lines, parseSectionTag));
 }
