@@ -1,5 +1,7 @@
 import type { HymnChange } from '@/domain/history-api';
+import type { Hymn } from '@/domain/hymn';
 import type { Queryable } from '@/server/database/pool';
+import { CHANGED_HYMNS, STATES_OF_WRITE } from '@/server/library/hymn-states';
 import { HYMN_COLUMNS } from '@/server/library/hymns';
 
 interface ChangeSelection {
@@ -8,36 +10,38 @@ interface ChangeSelection {
   limit?: number;
 }
 
-/**
- * Returns the hymns that the write `version` changed. The row that it wrote is still in `hymns`
- * unless a later write has moved it to `hymn_revisions`.
- */
+function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** Returns the hymns that the write `version` changed, by songbook and number. */
 export async function readHymnChanges(
   database: Queryable,
   version: number,
   { hymnId, offset, limit }: ChangeSelection = {}
 ): Promise<HymnChange[]> {
-  const { rows } = await database.query<HymnChange>(
-    `WITH states AS NOT MATERIALIZED (
-       SELECT * FROM hymn_revisions UNION ALL SELECT NULL::int, * FROM hymns
-     ),
-     changed AS (
-       SELECT DISTINCT ON (id) id, songbook_id, number FROM states
-       WHERE $1 IN (version, replaced_version) AND ($2::text IS NULL OR id = $2)
-       ORDER BY id, version DESC
-     ),
-     page AS (SELECT * FROM changed ORDER BY songbook_id, number, id OFFSET $3 LIMIT $4)
-     SELECT id AS "hymnId",
-       (SELECT to_json(hymn) FROM (
-         SELECT ${HYMN_COLUMNS} FROM hymn_revisions WHERE id = page.id AND replaced_version = $1
-       ) AS hymn) AS before,
-       (SELECT to_json(hymn) FROM (
-         SELECT ${HYMN_COLUMNS} FROM states WHERE id = page.id AND version = $1
-       ) AS hymn) AS after,
-       (SELECT version FROM hymns WHERE id = page.id) AS "currentVersion"
-     FROM page
-     ORDER BY songbook_id, number, id`,
+  const page = await database.query<{ id: string }>(
+    `SELECT id FROM ${CHANGED_HYMNS} WHERE $2::text IS NULL OR id = $2
+     ORDER BY songbook_id, number, id OFFSET $3 LIMIT $4`,
     [version, hymnId, offset, limit]
   );
-  return rows;
+  const ids = page.rows.map((row) => row.id);
+  const states = await database.query<Hymn>(
+    `SELECT ${HYMN_COLUMNS} FROM ${STATES_OF_WRITE} WHERE id = ANY($2)`,
+    [version, ids]
+  );
+  const current = await database.query<Pick<Hymn, 'id' | 'version'>>(
+    'SELECT id, version FROM hymns WHERE id = ANY($1)',
+    [ids]
+  );
+
+  const replacedHymns = indexById(states.rows.filter((hymn) => hymn.version < version));
+  const writtenHymns = indexById(states.rows.filter((hymn) => hymn.version === version));
+  const currentHymns = indexById(current.rows);
+  return ids.map((id) => ({
+    hymnId: id,
+    before: replacedHymns.get(id) ?? null,
+    after: writtenHymns.get(id) ?? null,
+    currentVersion: currentHymns.get(id)?.version ?? null,
+  }));
 }

@@ -74,15 +74,10 @@ export async function renumberHymns(
 ): Promise<void> {
   const { writtenCount } = await runHymnWrite(
     transaction,
-    `UPDATE hymns SET number = moved.number, version = $1, updated_at = $2, updated_by = $3
-     FROM unnest($4::text[], $5::int[]) AS moved (id, number)
-     WHERE hymns.id = moved.id AND hymns.number <> moved.number`,
-    [
-      transaction.updatedAt,
-      transaction.updatedBy,
-      Object.keys(newNumbers),
-      Object.values(newNumbers),
-    ]
+    `UPDATE hymns
+     SET number = ($4::jsonb -> id)::int, version = $1, updated_at = $2, updated_by = $3
+     WHERE id = ANY($5) AND number <> ($4::jsonb -> id)::int`,
+    [transaction.updatedAt, transaction.updatedBy, newNumbers, Object.keys(newNumbers)]
   );
   transaction.hymnCounts.updated += writtenCount;
 }

@@ -12,6 +12,8 @@ export const HYMN_COLUMNS = `${CATALOG_COLUMNS}, updated_at AS "updatedAt",
   updated_by AS "updatedBy", author, tune, meter, copyright, audio_url AS "audioUrl",
   youtube_url AS "youtubeUrl", lyrics`;
 
+type HymnPosition = Pick<Hymn, 'songbookId' | 'number'>;
+
 interface HymnSelection {
   ids?: string[];
   songbookIds?: string[];
@@ -59,15 +61,15 @@ export async function readHymnNumbers(
 }
 
 /** Returns the stored hymns that have the songbook and number of an element of `hymns`. */
-export async function readNumberHolders(
-  database: Queryable,
-  hymns: Pick<Hymn, 'songbookId' | 'number'>[]
-) {
-  const { rows } = await database.query<Pick<Hymn, 'id' | 'title' | 'number'>>(
-    `SELECT id, title, number FROM hymns
-     JOIN unnest($1::text[], $2::int[]) AS requested (songbook_id, number) USING (songbook_id, number)
+export async function readNumberHolders(database: Queryable, hymns: HymnPosition[]) {
+  const getKey = ({ songbookId, number }: HymnPosition) => `${songbookId} ${number}`;
+  const songbookIds = new Set(hymns.map((hymn) => hymn.songbookId));
+  const numbers = new Set(hymns.map((hymn) => hymn.number));
+  const { rows } = await database.query<CatalogEntry>(
+    `SELECT ${CATALOG_COLUMNS} FROM hymns WHERE songbook_id = ANY($1) AND number = ANY($2)
      ORDER BY number`,
-    [hymns.map((hymn) => hymn.songbookId), hymns.map((hymn) => hymn.number)]
+    [[...songbookIds], [...numbers]]
   );
-  return rows;
+  const requestedKeys = new Set(hymns.map(getKey));
+  return rows.filter((row) => requestedKeys.has(getKey(row)));
 }

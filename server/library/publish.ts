@@ -2,6 +2,7 @@ import type { Pool, PoolClient } from 'pg';
 import type { Publication, PublicationDetail, PublicationKind } from '@/domain/history-api';
 import type { Meta } from '@/domain/sync-api';
 import { runTransaction } from '@/server/database/pool';
+import { CHANGED_HYMNS } from './hymn-states';
 import { readMeta } from './meta';
 
 /** The advisory lock that serializes writes across all servers of one database. */
@@ -37,12 +38,7 @@ async function readSampleHymns({ client, version, filtersChange }: PublishTransa
   const previousAbbrs = filtersChange?.before.songbooks.map(({ id, abbr }) => [id, abbr]) ?? [];
   const { rows } = await client.query<Publication['sampleHymns'][number]>(
     `SELECT changed.id, title, number, coalesce(abbr, $2::jsonb ->> songbook_id) AS "songbookAbbr"
-     FROM (
-       SELECT id, title, number, songbook_id FROM hymns WHERE version = $1
-       UNION ALL
-       SELECT id, title, number, songbook_id FROM hymn_revisions AS revision
-       WHERE replaced_version = $1 AND NOT EXISTS (SELECT FROM hymns WHERE id = revision.id)
-     ) AS changed
+     FROM ${CHANGED_HYMNS}
      LEFT JOIN songbooks ON songbooks.id = songbook_id
      ORDER BY sort_order, songbook_id, number
      LIMIT ${SAMPLE_HYMN_COUNT}`,
