@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import type { Pool } from 'pg';
 import { pino } from 'pino';
@@ -9,7 +8,7 @@ import { startGoogleStandIn } from '@/dev/google/stand-in';
 import { findFreePort, startMetro } from '@/dev/server/metro';
 import { createMetroProxy } from '@/dev/server/metro-proxy';
 import { seedDatabase } from '@/dev/server/seed';
-import { buildStaticFiles } from '@/dev/server/static-files';
+import { createStaticFileHandler } from '@/dev/server/static-files';
 import { createApp } from '@/server/app';
 import { withDatabase } from '@/server/cli/with-database';
 import { startHttpServer } from '@/server/http/listen';
@@ -21,7 +20,7 @@ async function runDevelopmentServer(pool: Pool): Promise<void> {
   const google = await startGoogleStandIn({ port: 0, host: HOST });
   const metroPort = await findFreePort();
   const metroProxy = createMetroProxy(metroPort);
-  const staticDirectory = await buildStaticFiles();
+  const serveStaticFile = await createStaticFileHandler();
 
   const app = createApp({
     pool,
@@ -30,7 +29,7 @@ async function runDevelopmentServer(pool: Pool): Promise<void> {
     publicUrl: undefined,
     trustedProxyCount: 0,
     identityProvider: google.provider,
-    webApp: new Hono().all('*', serveStatic({ root: staticDirectory }), metroProxy.forwardRequest),
+    webApp: new Hono().all('*', serveStaticFile, metroProxy.forwardRequest),
   });
   const httpServer = await startHttpServer(app, { port: PORT, host: HOST });
   httpServer.server.on('upgrade', metroProxy.forwardUpgrade);
