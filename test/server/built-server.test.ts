@@ -1,4 +1,5 @@
-import { rm } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startPostgresProxy } from '@/test/support/postgres-proxy';
 import { buildHymn } from '@/test/support/sync-library';
@@ -57,6 +58,11 @@ async function expectEditRolledBack(admin) {
   const { body } = await admin.editHymn('hymn-1', { tune: 'Lantern' });
   expect(body).toMatchObject({ meta: { version: 2 }, hymn: { title: 'Evening Song 1' } });
 }
+
+test('the built server holds nothing of the stand-in for Google', async () => {
+  const bundle = await readFile(join(directory, 'server.js'), 'utf8');
+  expect(bundle.includes(fixture.server.services.identityProvider.issuers[0])).toBe(false);
+});
 
 test.each([
   [{ SESSION_SECRET: '' }, 'SESSION_SECRET must be 32 or more'],

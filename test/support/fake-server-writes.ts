@@ -36,7 +36,7 @@ function requireById<Item extends { id: string }>(items: Item[], id: string): It
   return item;
 }
 
-function upsertById<Item extends { id: string }>(items: Item[], item: Item): Item[] {
+function upsertById<Item extends { id: string }>(items: NoInfer<Item>[], item: Item): Item[] {
   return [...new Map([...items, item].map((element) => [element.id, element])).values()];
 }
 

@@ -1,3 +1,11 @@
+import type { CatalogEntry } from '@/domain/admin-api';
+import type { Meta } from '@/domain/sync-api';
+
+interface Resource {
+  id: string;
+  version?: number;
+}
+
 export type ApiClient = ReturnType<typeof createApiClient>;
 
 /** A client that returns every response, whatever its status. */
@@ -28,7 +36,8 @@ export function createApiClient(serverUrl: string, token?: string) {
     send,
     read,
     /** Saves on top of `hymn.version`, or creates the hymn if it has no version. */
-    saveHymn: (hymn) => send('PUT', `/hymns/${hymn.id}`, { ...hymn, baseVersion: hymn.version }),
+    saveHymn: (hymn: Resource) =>
+      send('PUT', `/hymns/${hymn.id}`, { ...hymn, baseVersion: hymn.version }),
     async editHymn(id: string, fields: object) {
       return this.saveHymn({ ...(await read(`/hymns/${id}`)), ...fields });
     },
@@ -40,16 +49,18 @@ export function createApiClient(serverUrl: string, token?: string) {
       const base = await read('/filters');
       return send('PUT', '/filters', { ...base, ...lists, base });
     },
-    saveBoard: (board) =>
+    saveBoard: (board: Resource) =>
       send('PUT', `/boards/${board.id}`, { ...board, baseVersion: board.version }),
     moveHymns: (move: object) => send('POST', '/hymns/moves', move),
     transferHymn: (id: string, songbookId: string) =>
       send('POST', `/hymns/${id}/transfer`, { songbookId }),
     revertVersion: (version: number) => send('POST', `/history/${version}/revert`),
-    getChanges: (since) => send('GET', `/changes?${new URLSearchParams(since)}`),
+    getChanges: ({ version, updatedAt }: Meta) =>
+      send('GET', `/changes?version=${version}&updatedAt=${updatedAt}`),
     /** Returns the numbers in a songbook, by hymn id. */
     async readNumbers(songbookId: string) {
-      const hymns = (await read('/catalog')).filter((hymn) => hymn.songbookId === songbookId);
+      const catalog: CatalogEntry[] = await read('/catalog');
+      const hymns = catalog.filter((hymn) => hymn.songbookId === songbookId);
       return Object.fromEntries(hymns.map((hymn) => [hymn.id, hymn.number]));
     },
   };
