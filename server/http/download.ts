@@ -24,8 +24,10 @@ export interface Download {
   encodedBodies: Partial<Record<Encoding, Promise<Body>>>;
 }
 
+/** `value` is serialized as JSON, unless it is a buffer that already holds JSON. */
 export function createDownload(versionTag: string, value: unknown): Download {
-  return { versionTag, json: Buffer.from(JSON.stringify(value)), encodedBodies: {} };
+  const json = Buffer.isBuffer(value) ? (value as Body) : Buffer.from(JSON.stringify(value));
+  return { versionTag, json, encodedBodies: {} };
 }
 
 function selectEncoding(context: Context): Encoding {

@@ -9,8 +9,8 @@ import { integerParamSchema, validateQuery, versionParamSchema } from '@/server/
 import { readBoards } from '@/server/library/boards';
 import { readChanges } from '@/server/library/changes';
 import { readFilters } from '@/server/library/filters';
-import { readHymns } from '@/server/library/hymns';
 import { readMeta } from '@/server/library/meta';
+import { serializeHymns } from '@/server/library/serialize-hymns';
 
 const changesQuerySchema = z.object({ version: versionParamSchema, updatedAt: integerParamSchema });
 
@@ -24,7 +24,7 @@ export function createSyncRoutes(pool: Pool) {
       context.json(await readMeta(pool), 200, { 'Cache-Control': 'no-cache' })
     )
     .get('/hymns', etag(), async (context) =>
-      sendDownload(context, await getFullDownload('hymns', (snapshot) => readHymns(snapshot)))
+      sendDownload(context, await getFullDownload('hymns', serializeHymns))
     )
     .get('/filters', etag(), async (context) =>
       sendDownload(context, await getFullDownload('filters', readFilters))
