@@ -5,10 +5,15 @@ import { formatCsv } from './csv';
 import { formatOpenLyrics } from './openlyrics';
 import type { SongbookFile } from './songbook-files';
 
-export interface ExportFile {
+interface ExportFile {
   /** Relative, and of ASCII letters, digits and hyphens, so it is safe on a disk or in a header. */
   path: string;
   text: string;
+}
+
+function formatJson(file: SongbookFile): string {
+  // An import refuses a literal U+FFFD as garbled text, and a backup must always restore.
+  return `${JSON.stringify(file, null, 2).replaceAll('\ufffd', '\\ufffd')}\n`;
 }
 
 function getBaseName(songbooks: SongbookFile[], abbr: string, index: number): string {
@@ -26,7 +31,7 @@ export function* generateExportFiles(
   for (const [index, file] of songbooks.entries()) {
     const baseName = getBaseName(songbooks, file.songbook.abbr, index);
     if (format === 'json') {
-      yield { path: `${baseName}.json`, text: `${JSON.stringify(file, null, 2)}\n` };
+      yield { path: `${baseName}.json`, text: formatJson(file) };
     } else if (format === 'csv') {
       if (file.hymns.length > 0) yield { path: `${baseName}.csv`, text: formatCsv(file) };
     } else {

@@ -85,5 +85,5 @@ ${verses.map(formatVerse)}  </lyrics>
   ${formatExtension({ ...otherFields, songbook, versesDigest })}
 </song>
 `;
-  return String(document).replace(NONCHARACTERS, '');
+  return String(document).replace(NONCHARACTERS, '').replaceAll('\ufffd', '&#xFFFD;');
 }

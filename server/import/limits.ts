@@ -1,3 +1,4 @@
+import { MAX_LYRICS_LENGTH } from '@/domain/hymn';
 import { BYTES_PER_MEGABYTE, MAX_IMPORT_FILE_COUNT, MAX_UPLOAD_BYTES } from '@/domain/import-api';
 import { FileError } from './messages';
 
@@ -6,6 +7,8 @@ export const MAX_HYMN_COUNT = 30_000;
 export const MAX_ROW_COUNT = 100_000;
 export const MAX_COLUMN_COUNT = 200;
 export const MAX_ARCHIVE_DEPTH = 3;
+/** Of one line, cell or JSON string. Far over any valid field, yet cheap to search and split. */
+export const MAX_VALUE_LENGTH = 100_000;
 
 /** Ends the reading of all files, because the import as a whole is over a limit. */
 export class LimitError extends FileError {}
@@ -49,10 +52,13 @@ export function assertPartCount(count: number, limit: number): void {
   if (count > limit) throw new FileError('too_many_parts', { limit });
 }
 
-/** Refuses a file whose text alone is larger than an upload may be. */
-export function assertTextSize(size: number): void {
-  if (size > MAX_UPLOAD_BYTES) {
-    throw new FileError('too_large', { limit: MAX_UPLOAD_BYTES / BYTES_PER_MEGABYTE });
+export function assertTextSize(size: number, maxBytes = MAX_UPLOAD_BYTES): void {
+  if (size > maxBytes) throw new FileError('too_large', { limit: maxBytes / BYTES_PER_MEGABYTE });
+}
+
+export function assertValueLengths(values: string[]): void {
+  if (values.some((value) => value.length > MAX_VALUE_LENGTH)) {
+    throw new FileError('field_too_long', { field: 'lyrics', limit: MAX_LYRICS_LENGTH });
   }
 }
 

@@ -1,4 +1,5 @@
 import { posix } from 'node:path';
+import { BYTES_PER_MEGABYTE } from '@/domain/import-api';
 import { decodeText, splitLines } from './containers/text';
 import { findElement, parseXml } from './containers/xml';
 import { mapInSlices } from './event-loop';
@@ -15,6 +16,8 @@ import { assertTextSize } from './limits';
 import { FileError } from './messages';
 import type { FileContent, InputFile } from './types';
 
+/** One song, which in OpenSong may embed a background picture. */
+const MAX_XML_SONG_BYTES = 8 * BYTES_PER_MEGABYTE;
 const TABLE_TYPES = ['CSV', 'TSV'];
 const CHORDPRO_TYPES = ['CHO', 'CHORDPRO', 'CHOPRO', 'CRD'];
 
@@ -24,6 +27,7 @@ export function getFileType(fileName: string): string {
 }
 
 async function readXmlSong(text: string, fileName: string, language: string | null) {
+  assertTextSize(text.length, MAX_XML_SONG_BYTES);
   const song = findElement(await parseXml(Buffer.from(text.trimStart())), 'song');
   if (!song) throw new FileError('unsupported_file', { type: getFileType(fileName) || 'XML' });
   const isOpenLyrics = findElement(song, 'properties') ?? findElement(song, 'lyrics', 'verse');

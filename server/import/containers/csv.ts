@@ -1,7 +1,12 @@
 import { pipeline } from 'node:stream/promises';
 import { type Options, parse } from 'csv-parse';
 import { iterateChunks } from '@/server/import/event-loop';
-import { assertPartCount, MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '@/server/import/limits';
+import {
+  assertPartCount,
+  MAX_COLUMN_COUNT,
+  MAX_ROW_COUNT,
+  MAX_VALUE_LENGTH,
+} from '@/server/import/limits';
 import { runParser } from '@/server/import/messages';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -14,6 +19,7 @@ const PARSER_OPTIONS: Options = {
   relax_quotes: true,
   skip_empty_lines: true,
   trim: true,
+  max_record_size: MAX_VALUE_LENGTH,
   ignore_last_delimiters: MAX_COLUMN_COUNT,
 };
 

@@ -3,6 +3,7 @@ import readExcelFile from 'read-excel-file/node';
 import {
   assertPartCount,
   assertTextSize,
+  assertValueLengths,
   MAX_COLUMN_COUNT,
   MAX_ROW_COUNT,
 } from '@/server/import/limits';
@@ -12,7 +13,8 @@ import type { Archive } from './zip';
 
 export const WORKBOOK_PATH = 'xl/workbook.xml';
 const MAX_GRID_CELL_COUNT = 10_000_000;
-const MAX_ROW_NUMBER = 1_048_576;
+/** LibreOffice writes a sheet's last row, number 1,048,576, if a whole column is formatted. */
+const MAX_FORMATTED_ROW_COUNT = 4_000_000;
 const MAX_SHEET_COUNT = 100;
 const WORKBOOK_PART = /^xl\/(?:_rels\/|worksheets\/)?(?!calcChain)[^/]+\.(?:xml|rels)$/;
 
@@ -29,7 +31,7 @@ function getColumnNumber(cellAddress: string): number {
 
 /** The library allocates every cell up to the last filled one, however few the file holds. */
 async function assertGridSize(parts: Buffer[]): Promise<void> {
-  const grid = { sheetCount: 0, rowCount: 0, columnCount: 0 };
+  const grid = { sheetCount: 0, formattedRowCount: 0, rowCount: 0, columnCount: 0 };
   for (const part of parts) {
     let rowNumber = 0;
     let isRowFilled = false;
@@ -41,7 +43,6 @@ async function assertGridSize(parts: Buffer[]): Promise<void> {
     };
     const measureRow = ({ attributes }: XmlElement) => {
       rowNumber = Math.max(rowNumber + 1, Number(attributes.r) || 0);
-      assertPartCount(rowNumber, MAX_ROW_NUMBER);
       if (isRowFilled) grid.rowCount = Math.max(grid.rowCount, rowNumber);
       isRowFilled = false;
     };
@@ -51,8 +52,10 @@ async function assertGridSize(parts: Buffer[]): Promise<void> {
     const skipSharedString = () => {};
     const consumers = { c: measureCell, row: measureRow, sheet: countSheet, si: skipSharedString };
     await parseXml(part, new Map(Object.entries(consumers)));
+    grid.formattedRowCount += rowNumber;
   }
   assertPartCount(grid.sheetCount, MAX_SHEET_COUNT);
+  assertPartCount(grid.formattedRowCount, MAX_FORMATTED_ROW_COUNT);
   assertPartCount(grid.rowCount, MAX_ROW_COUNT);
   assertPartCount(grid.sheetCount * grid.rowCount * grid.columnCount, MAX_GRID_CELL_COUNT);
 }
@@ -75,6 +78,7 @@ export function readSheets(archive: Archive): Promise<Sheet[]> {
     let textLength = 0;
     const formatRow = (values: unknown[]) => {
       const cells = values.slice(0, MAX_COLUMN_COUNT).map(formatCell);
+      assertValueLengths(cells);
       textLength += cells.reduce((sum, cell) => sum + cell.length, 0);
       assertTextSize(textLength);
       return cells;

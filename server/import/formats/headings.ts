@@ -10,15 +10,18 @@ const COSTS = {
   skippedHymnNumber: 1.5,
   repeatedHymnNumber: 2.5,
   fallingHymnNumber: 4.5,
+  changedSpacing: 0.25,
   changedStyle: 1.5,
   headingInVerseStyle: 3,
   headingWithoutGap: 1.5,
   unfinishedTitle: 1,
   hymnWithoutLyrics: 3,
   contentsEntry: 0.5,
-  numberedFrontMatter: 4,
+  lastContentsEntry: 4,
+  numberedFrontMatter: 6,
   sungNumber: 0.5,
   unnumberedFirstVerse: 1,
+  repeatedVerseNumber: 2.5,
   irregularVerseNumber: 4,
   implausibleVerseNumber: 8,
   highVerseNumber: 1,
@@ -60,6 +63,7 @@ function readAsHeading(reading: Reading, line: NumberedLine): Reading {
   if (heading) {
     const numberCost = getHymnNumberCost(heading, line);
     cost += numberCost;
+    if (line.precedesGap !== heading.precedesGap) cost += COSTS.changedSpacing;
     // A line that breaks both the sequence and the style is hardly a heading.
     if (line.style !== heading.style) cost += numberCost + COSTS.changedStyle;
     if (line.style !== heading.style && line.style === verseStyle)
@@ -80,15 +84,20 @@ function readAsHeading(reading: Reading, line: NumberedLine): Reading {
 
 function getVerseNumberCost({ verseNumber, hasLyrics }: Reading, line: NumberedLine): number {
   if (line.number === verseNumber + 1) return 0;
+  if (line.number === verseNumber) return COSTS.repeatedVerseNumber;
   if (line.number === 2 && verseNumber === 0 && hasLyrics) return COSTS.unnumberedFirstVerse;
   const isImplausible = line.followsGap && line.number > verseNumber + USUAL_MAX_VERSE_COUNT;
   return isImplausible ? COSTS.implausibleVerseNumber : COSTS.irregularVerseNumber;
 }
 
+function getFrontMatterCost({ hasBody, followsGap }: NumberedLine): number {
+  if (!hasBody) return COSTS.contentsEntry;
+  return followsGap ? COSTS.numberedFrontMatter : COSTS.lastContentsEntry;
+}
+
 function readAsText(reading: Reading, line: NumberedLine): Reading {
   if (!reading.heading) {
-    const cost = line.hasBody ? COSTS.numberedFrontMatter : COSTS.contentsEntry;
-    return { ...reading, cost: reading.cost + cost };
+    return { ...reading, cost: reading.cost + getFrontMatterCost(line) };
   }
   const numberCost = getVerseNumberCost(reading, line);
   const isSung = numberCost > 0 && line.isUnpunctuated && !line.followsGap;
@@ -102,10 +111,10 @@ function readAsText(reading: Reading, line: NumberedLine): Reading {
   // Otherwise a whole book without verse numbers could pass for the verses of its first hymn.
   if (!hasVerseOne && line.number > USUAL_MAX_VERSE_COUNT) cost += COSTS.highVerseNumber;
   if (line.text && line.precedesGap && line.hasBody) cost += COSTS.oneLineVerse;
-  const isNewStyle = line.style !== reading.verseStyle;
-  if (isNewStyle && (reading.verseStyle || line.style === reading.heading.style)) {
-    cost += COSTS.changedStyle;
-  }
+  const hasUnexpectedStyle = reading.verseStyle
+    ? line.style !== reading.verseStyle
+    : line.style === reading.heading.style && !hasVerseOne;
+  if (hasUnexpectedStyle) cost += COSTS.changedStyle;
   const hasLyrics = reading.hasLyrics || line.hasBody || line.text !== '';
   const verse = { verseNumber: line.number, verseStyle: line.style };
   return { ...reading, ...verse, cost, hasVerseOne, hasLyrics };

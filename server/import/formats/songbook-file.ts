@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { MAX_CATEGORIES_PER_HYMN } from '@/domain/hymn';
 import { mapInSlices } from '@/server/import/event-loop';
-import { assertHymnCount, assertPartCount } from '@/server/import/limits';
+import { assertHymnCount, assertPartCount, MAX_VALUE_LENGTH } from '@/server/import/limits';
 import { runParser } from '@/server/import/messages';
 import type { FileContent, SourceHymn } from '@/server/import/types';
 import { validateFields } from '@/server/import/validate-fields';
@@ -8,25 +9,28 @@ import { validateFields } from '@/server/import/validate-fields';
 /** `JSON.parse` needs many times more memory than text for a file of empty objects or digits. */
 const MAX_COUNT_BY_CHARACTER = { '{': 500_000, '[': 500_000, ',': 2_000_000 };
 
-const optionalText = z.string().nullish();
+const textSchema = z.string().max(MAX_VALUE_LENGTH);
+const optionalText = textSchema.nullish();
 
 // These schemas check types only. The values are validated with those of every other format.
 export const fileSongbookSchema = z.object({
-  name: z.string().optional(),
-  abbr: z.string().optional(),
+  name: textSchema.optional(),
+  abbr: textSchema.optional(),
   language: optionalText,
   languageTag: optionalText,
 });
 
 export const fileHymnSchema = z.object({
   id: optionalText,
-  number: z.union([z.number(), z.string().trim().min(1)]),
-  title: z.string().trim().min(1),
-  lyrics: z.string(),
+  number: z.union([z.number(), textSchema.trim().min(1)]),
+  title: textSchema.trim().min(1),
+  lyrics: textSchema,
   language: optionalText,
   languageTag: optionalText,
   categories: z
-    .array(z.string())
+    .array(z.unknown())
+    .max(MAX_CATEGORIES_PER_HYMN)
+    .pipe(z.array(textSchema))
     .nullish()
     .transform((categories) => categories?.filter((name) => name.trim())),
   author: optionalText,
@@ -40,8 +44,8 @@ export const fileHymnSchema = z.object({
 /** What identifies a hymn with a malformed field to the user. */
 const malformedHymnSchema = z.object({
   number: fileHymnSchema.shape.number.optional().catch(undefined),
-  title: z.string().catch(''),
-  lyrics: z.string().catch(''),
+  title: textSchema.catch(''),
+  lyrics: textSchema.catch(''),
 });
 
 const recordSchema = z.looseObject({}).catch({});

@@ -4,7 +4,12 @@ import type { ImportMessage, Resolution } from '@/domain/import-api';
 import { getFirstLine } from '@/domain/stanzas';
 import { normalizeSingleLineText } from '@/domain/text';
 import { createMessage } from '@/server/import/messages';
-import type { ImportSettings, SourceHymn, SourceSongbook } from '@/server/import/types';
+import type {
+  ImportSettings,
+  SourceHymn,
+  SourceLanguage,
+  SourceSongbook,
+} from '@/server/import/types';
 import { validateFields } from '@/server/import/validate-fields';
 import { type HymnFields, hymnFieldsSchema, songbookFieldsSchema } from './field-schemas';
 import type { FilterCatalog } from './filter-catalog';
@@ -48,7 +53,16 @@ export function resolveProblem(
   return { allowedResolutions, resolution: resolution ?? null };
 }
 
-export interface SongbookTarget {
+/** Returns the language of the first of `sources` that states one, or else that of the import. */
+export function selectLanguage(
+  sources: (SourceLanguage | undefined)[],
+  settings: ImportSettings
+): SourceLanguage {
+  const source = sources.find((owner) => owner?.language || owner?.languageTag);
+  return { language: (source ?? settings).language, languageTag: source?.languageTag };
+}
+
+interface SongbookTarget {
   songbook?: Songbook;
   problem?: ImportMessage;
 }
@@ -63,8 +77,7 @@ export function findTargetSongbook(
   const { fields, problem } = validateFields(songbookFieldsSchema, {
     songbook: settings.songbookAbbr ?? source.abbr,
     songbookName: settings.songbookAbbr ? overridingName : source.name,
-    language: source.language ?? settings.language,
-    languageTag: source.languageTag,
+    ...selectLanguage([source], settings),
   });
   const songbook = fields && catalog.resolveSongbook(fields);
   return songbook ? { songbook } : { problem: problem ?? createMessage('missing_songbook') };

@@ -2,7 +2,7 @@ import { FILTER_KINDS, type Filters, MAX_FILTER_ENTRIES, type Songbook } from '@
 import type { Queryable } from '@/server/database/pool';
 import { mapInSlices, yieldIfDue } from '@/server/import/event-loop';
 import { createMessage } from '@/server/import/messages';
-import type { ImportSettings, SourceFile, SourceHymn } from '@/server/import/types';
+import type { ImportSettings, SourceFile, SourceHymn, SourceSongbook } from '@/server/import/types';
 import { readFilters } from '@/server/library/filters';
 import { readHymns } from '@/server/library/hymns';
 import { assignNumbers } from './assign-numbers';
@@ -12,6 +12,7 @@ import {
   findTargetSongbook,
   isValidCandidate,
   resolveProblem,
+  selectLanguage,
   type ValidCandidate,
 } from './candidates';
 import { createFilterCatalog, type FilterCatalog } from './filter-catalog';
@@ -33,13 +34,9 @@ export interface ImportPlan {
   newFilters: Filters;
 }
 
-function applyDefaultLanguage(hymn: SourceHymn, file: SourceFile, settings: ImportSettings) {
-  const source = [hymn, file.songbook].find((owner) => owner?.language || owner?.languageTag);
-  return {
-    ...hymn,
-    language: source ? source.language : settings.language,
-    languageTag: source?.languageTag,
-  };
+/** A new songbook takes the language of its first hymn, unless the file gives it another. */
+function getOwnSongbook({ language, languageTag, songbook }: SourceHymn): SourceSongbook {
+  return { language, languageTag, ...songbook };
 }
 
 async function planFile(
@@ -59,8 +56,8 @@ async function planFile(
   const candidates = await mapInSlices(file.hymns, (hymn, index) =>
     createCandidate(
       `${file.key}-${index}`,
-      applyDefaultLanguage(hymn, file, settings),
-      fileTarget ?? findTargetSongbook(hymn.songbook ?? {}, settings, catalog)
+      { ...hymn, ...selectLanguage([hymn, file.songbook], settings) },
+      fileTarget ?? findTargetSongbook(getOwnSongbook(hymn), settings, catalog)
     )
   );
   if (candidates.some(({ songbook }) => songbook)) return { ...file, candidates };
