@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 
-const SERVER_DIRECTORY = fileURLToPath(new URL('../server', import.meta.url));
+const PROJECT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+const SERVER_DIRECTORY = join(PROJECT_DIRECTORY, 'server');
 
 /** Bundled CommonJS packages call `require` for Node's built-ins, which an ES module lacks. */
 const REQUIRE_BANNER =
@@ -16,15 +17,20 @@ const PACKAGE_MANIFEST = {
   scripts: { start: 'node server.js', admin: 'node admin.js' },
 };
 
-/** Writes `server.js`, `admin.js` and the migrations. They need Node and no installed package. */
-export async function buildServer(outputDirectory: string): Promise<void> {
-  await build({
+/**
+ * Writes `server.js`, `admin.js` and the migrations. They need Node and no installed package.
+ * Returns the paths of the bundled source files, relative to the project directory.
+ */
+export async function buildServer(outputDirectory: string): Promise<string[]> {
+  const { metafile } = await build({
+    absWorkingDir: PROJECT_DIRECTORY,
     entryPoints: {
       server: join(SERVER_DIRECTORY, 'main.ts'),
       admin: join(SERVER_DIRECTORY, 'cli', 'main.ts'),
     },
     outdir: outputDirectory,
     bundle: true,
+    metafile: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',
@@ -34,4 +40,5 @@ export async function buildServer(outputDirectory: string): Promise<void> {
     recursive: true,
   });
   await writeFile(join(outputDirectory, 'package.json'), JSON.stringify(PACKAGE_MANIFEST, null, 2));
+  return Object.keys(metafile.inputs);
 }
