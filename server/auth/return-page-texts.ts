@@ -7,11 +7,11 @@ export const RETURN_PAGE_TEXTS = {
     closeHint: 'You can close this window and return to Descant.',
   },
   es: {
-    title: 'Termina de iniciar sesión',
+    title: 'Termine de iniciar sesión',
     warning:
-      'Continúa solo si acabas de pulsar Iniciar sesión en la aplicación Descant. Si no, cierra esta página.',
+      'Continúe solo si acaba de tocar Iniciar sesión en la aplicación Descant. Si no, cierre esta página.',
     action: 'Continuar a Descant',
-    closeHint: 'Puedes cerrar esta ventana y volver a Descant.',
+    closeHint: 'Puede cerrar esta ventana y volver a Descant.',
   },
   fr: {
     title: 'Terminer la connexion',
