@@ -93,6 +93,8 @@ async function readBodyText(response: Response, onText: TextHandler): Promise<vo
       await yieldToEventLoop();
     }
   }
+  // A body with a missing chunk can still be valid JSON.
+  if (totalBytes > 0 && receivedBytes !== totalBytes) throw new ApiError('invalid_response');
 }
 
 /** Every method rejects with an `ApiError`. `baseUrl` is empty for the page's own origin. */

@@ -1,40 +1,13 @@
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import type { Observable } from '@/lib/observable';
 import { createTaskQueue } from '@/lib/task-queue';
+import { POOL_NAME, waitForAccessHandles } from './pool-files.web';
 import { createTabLock } from './tab-lock.web';
 import type { SqlBackend } from './types';
 import { createWasmBackend } from './wasm-backend';
 
-const POOL_NAME = 'descant-sqlite';
-const DATABASE_PATH = '/hymns.db';
+export const DATABASE_PATH = '/hymns.db';
 const POOL_FILES = [DATABASE_PATH, `${DATABASE_PATH}-wal`, `${DATABASE_PATH}-journal`];
-const HANDLE_RETRY_DELAY_MS = 50;
-const MAX_HANDLE_RETRIES = 200;
-
-/** TypeScript's DOM library lacks these members. */
-type PoolEntry =
-  | { kind: 'directory'; values(): AsyncIterable<PoolEntry> }
-  | { kind: 'file'; createSyncAccessHandle(): Promise<{ close(): void }> };
-
-async function probeAccessHandles(entry: PoolEntry): Promise<void> {
-  if (entry.kind === 'file') return (await entry.createSyncAccessHandle()).close();
-  for await (const child of entry.values()) await probeAccessHandles(child);
-}
-
-/**
- * A closed tab's lock can be released before its file handles are. The pool must not meet such a
- * file: after a failed installation, it tries to delete its whole directory.
- */
-async function waitForAccessHandles(directory: FileSystemHandle): Promise<void> {
-  for (let retryCount = 0; ; retryCount++) {
-    try {
-      return await probeAccessHandles(directory as unknown as PoolEntry);
-    } catch (error) {
-      if (retryCount === MAX_HANDLE_RETRIES) throw error;
-      await new Promise((resolve) => setTimeout(resolve, HANDLE_RETRY_DELAY_MS));
-    }
-  }
-}
 
 /**
  * Opens the database in the origin private file system, or rejects if the browser offers none.
@@ -45,15 +18,13 @@ export async function openOpfsBackend(
   sqliteModule: Promise<Sqlite3Static>,
   isTabHidden: Observable<boolean>
 ): Promise<SqlBackend> {
-  const root = await navigator.storage.getDirectory();
-  const directory = await root.getDirectoryHandle(POOL_NAME, { create: true });
   const enqueueTask = createTaskQueue();
   const lock = createTabLock(() => enqueueTask(releaseFilesIfNeeded));
 
   async function acquireFiles<Result>(openPool: () => Promise<Result>): Promise<Result> {
     await lock.acquire();
     try {
-      await waitForAccessHandles(directory);
+      await waitForAccessHandles();
       return await openPool();
     } catch (error) {
       lock.release();

@@ -3,7 +3,9 @@ import type { SqlBackend, SqlValue } from './types';
 
 // WAL, because opfs-sahpool always reports a reserved lock, so SQLite would never replay a rollback
 // journal after a crash. The wasm build has no shared memory, so WAL needs exclusive locking.
+// Pages are large because each file access is a call to the browser, and slow in a private window.
 const CONNECTION_PRAGMAS = `
+  PRAGMA page_size = 32768;
   PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = NORMAL;`;

@@ -10,8 +10,8 @@ import {
 } from '@/services/search/search-index';
 
 // A batch is folded in one task on the main thread, so its size bounds the longest task.
-const MAX_BATCH_HYMN_COUNT = 250;
-const MAX_BATCH_LYRICS_LENGTH = 100_000;
+const MAX_BATCH_HYMN_COUNT = 100;
+const MAX_BATCH_LYRICS_LENGTH = 50_000;
 
 type StoredHymn = Hymn & { rowId: number };
 

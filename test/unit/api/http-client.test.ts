@@ -110,6 +110,13 @@ describe.each([
   });
 });
 
+test('a download that is shorter than announced is invalid', async () => {
+  const client = await createClient((_request, response) =>
+    response.setHeader('Uncompressed-Length', 3).end('[]')
+  );
+  await expect(downloadWholeText(client)).rejects.toMatchObject({ kind: 'invalid_response' });
+});
+
 test('a slow download outlasts the timeout, with characters split across chunks', async () => {
   const text = 'سرود 赞美 🎵';
   const client = await createClient(async (_request, response) => {

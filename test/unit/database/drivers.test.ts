@@ -75,7 +75,7 @@ describe.each([
   test('a full disk is reported as such, although SQLite has already rolled back', async () => {
     await database.executeScript('PRAGMA max_page_count = 4');
     const error = await database
-      .runTransaction((transaction) => insertValue(transaction, 'x'.repeat(100_000)))
+      .runTransaction((transaction) => insertValue(transaction, 'x'.repeat(500_000)))
       .catch((reason) => reason);
     expect(isStorageFullError(error)).toBe(true);
   });
