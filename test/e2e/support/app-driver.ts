@@ -63,6 +63,25 @@ export class AppDriver {
     await this.expectToast('Your hymns are up to date.');
   }
 
+  /** Gives the page a share sheet, which desktop Chromium lacks. */
+  recordSharedText() {
+    return this.page.addInitScript(() => {
+      navigator.share = async ({ text }) => sessionStorage.setItem('sharedText', text);
+    });
+  }
+
+  readSharedText() {
+    return this.page.evaluate(() => sessionStorage.getItem('sharedText'));
+  }
+
+  /** Sends the app to the background, or brings it to the foreground. */
+  setVisibility(state: 'hidden' | 'visible') {
+    return this.page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  }
+
   /** Answers the next sign-in popup with the stand-in's picker, in place of Google's. */
   async pickGoogleAccount(openPopup: () => Promise<void>, account = 'admin') {
     await this.page.context().route('https://accounts.google.com/**', (route) => {
