@@ -68,7 +68,7 @@ export default function IndexesScreen() {
                 getTabLabel={(kind) => t(`indexes.${kind}`)}
                 onChange={(kind) => changeQuery({ kind })}
               />
-              <View style={layout.gutters}>
+              <View style={[layout.listHeader, { paddingTop: 0 }]}>
                 <FilterChips
                   selection={query.selection}
                   onChange={(selection) => changeQuery({ selection })}

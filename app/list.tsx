@@ -15,7 +15,7 @@ export default function SharedListScreen() {
         <SharedSetlist setlist={result.setlist} />
       ) : (
         <EmptyState
-          icon="link-outline"
+          icon="link"
           title={t('lists.linkError')}
           detail={t(`lists.linkErrors.${result.error}`)}
         />

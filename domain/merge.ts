@@ -27,6 +27,14 @@ export function assignOrder<Entry extends Category>(entries: Entry[]): Entry[] {
   return entries.map((entry, order) => ({ ...entry, order }));
 }
 
+/** Returns `entries` in the order of `reference`, followed by those that it lacks. */
+function sortLike<Entry extends Category>(entries: Entry[], reference: Entry[]): Entry[] {
+  return [
+    ...reference.flatMap(({ id }) => findById(entries, id) ?? []),
+    ...entries.filter(({ id }) => !findById(reference, id)),
+  ];
+}
+
 function mergeEntries<Entry extends Category>(
   base: Entry[],
   local: Entry[],
@@ -41,10 +49,12 @@ function mergeEntries<Entry extends Category>(
     return isEdited ? [entry] : [];
   });
   const addedEntries = remote.filter(({ id }) => !findById(base, id) && !findById(local, id));
-  return assignOrder([...keptEntries, ...addedEntries]);
+  const mergedEntries = [...keptEntries, ...addedEntries];
+  const isReorderedLocally = !dequal(sortLike(local, base), local);
+  return assignOrder(isReorderedLocally ? mergedEntries : sortLike(mergedEntries, remote));
 }
 
-/** Returns `local`'s lists in its order, with the changes of `remote` that do not conflict. */
+/** Returns `local`'s lists with the changes of `remote` that do not conflict. */
 export function mergeFilters({ base, local, remote }: Conflict<Filters>): Filters {
   return {
     languages: mergeEntries(base.languages, local.languages, remote.languages),

@@ -1,4 +1,4 @@
-import { str as computeCrc32 } from 'crc-32';
+import crc32 from 'crc-32';
 import { decode as decodeBase64, encodeURL as encodeBase64Url } from 'js-base64';
 import { z } from 'zod';
 import { type Setlist, setlistSchema } from './setlist';
@@ -20,7 +20,7 @@ export type SetlistLinkError = 'damaged' | 'oversized' | 'newerVersion';
 
 /** Messaging apps cut and rewrap links, and a changed character can still be valid JSON. */
 function computeChecksum(body: string): string {
-  return (computeCrc32(body) >>> 0).toString(16).padStart(8, '0');
+  return (crc32.str(body) >>> 0).toString(16).padStart(8, '0');
 }
 
 /** Returns `VERSION.BODY.CHECKSUM`, where BODY is the setlist as base64url JSON. */

@@ -25,7 +25,8 @@ const light = {
   successTint: '#e6f4ea',
   chrome: '#1a1a1a',
   chromeBorder: '#2e2e2e',
-  paneDivider: '#8a8a8f',
+  /** Translucent, because it crosses both the chrome and the page. */
+  paneDivider: 'rgba(128, 128, 128, 0.3)',
   onChrome: '#ffffff',
   onChromeMuted: '#b8b8b8',
   accentOnChrome: '#c9b486',
@@ -72,7 +73,6 @@ const dark: Palette = {
   dangerTint: '#3b201e',
   success: '#8fd6a2',
   successTint: '#1a3021',
-  paneDivider: '#363636',
   toast: '#3a3a3a',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 };

@@ -25,25 +25,25 @@ export default function MoreScreen() {
         <Card>
           <MenuRow
             testID="sync-button"
-            icon="sync"
+            icon="refresh-cw"
             label={t('sync.action')}
             detail={statusText}
             aria-busy={isSyncing}
             onPress={startSync}
           />
           <MenuRow
-            icon="settings-outline"
+            icon="settings"
             label={t('settings.title')}
-            trailingIcon="chevron-forward"
+            trailingIcon="chevron-right"
             onPress={() => router.navigate('/settings')}
           />
         </Card>
         <Card>
           <MenuRow
-            icon="text-outline"
+            icon="type"
             label={t('indexes.title')}
             detail={t('indexes.detail')}
-            trailingIcon="chevron-forward"
+            trailingIcon="chevron-right"
             onPress={() => router.navigate('/indexes')}
           />
           <InviteRow />

@@ -55,7 +55,7 @@ export default function SearchScreen() {
         onClear={clearFiltersOrText}
       >
         <Button
-          icon="text-outline"
+          icon="type"
           label={t('indexes.title')}
           onPress={() => router.navigate('/indexes')}
         />

@@ -59,7 +59,7 @@ export default function ReaderScreen() {
           >
             {isImmersive && (
               <IconButton
-                icon="contract-outline"
+                icon="minimize-2"
                 color="textMuted"
                 label={t('reader.leaveImmersive')}
                 onPress={() => setIsImmersive(false)}

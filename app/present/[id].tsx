@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Screen } from '@/components/app/Screen';
 import { MissingHymnState } from '@/components/reader/MissingHymnState';
 import { Presentation } from '@/components/reader/Presentation';
-import { OverlayHeader } from '@/components/ui/Overlay';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
 import { formatHymnReference } from '@/domain/hymn';
 import { useGoBack } from '@/hooks/app/use-go-back';
 import { useKeyActions } from '@/hooks/app/use-key-actions';
 import { useHiddenSystemBars } from '@/hooks/reader/use-hidden-system-bars';
 import { useReader } from '@/hooks/reader/use-reader';
 import { useScreenWakeLock } from '@/hooks/reader/use-screen-wake-lock';
+import { layout } from '@/theme/layout';
+import { spacing } from '@/theme/tokens';
 
 export default function PresentScreen() {
   const { t } = useTranslation();
@@ -28,7 +32,12 @@ export default function PresentScreen() {
 
   return (
     <Screen title={title} isHeaderHidden>
-      <OverlayHeader title={title} onClose={goBack} />
+      <View style={[layout.listRow, { paddingRight: spacing.xs }]}>
+        <AppText role="heading" color="textMuted" numberOfLines={1} style={layout.fill}>
+          {title}
+        </AppText>
+        <IconButton icon="x" color="textMuted" label={t('common.close')} onPress={goBack} />
+      </View>
       {lyrics ? (
         <Presentation
           key={`${hymn?.id} ${listPosition?.entryIndex}`}

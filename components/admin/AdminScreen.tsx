@@ -21,7 +21,7 @@ export function AdminScreen({ failure, children, ...screenProps }: AdminScreenPr
     <Screen background="grouped" {...screenProps}>
       {(!isOnline || !isTokenValid || failure !== undefined) && (
         <View style={[layout.column, layout.listHeader]}>
-          {!isOnline && <Banner icon="cloud-offline-outline" message={t('admin.offline')} />}
+          {!isOnline && <Banner icon="cloud-off" message={t('admin.offline')} />}
           {isOnline && !isTokenValid && <SessionBanner />}
           {failure !== undefined && <Banner isError message={failure} />}
         </View>

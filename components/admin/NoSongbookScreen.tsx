@@ -8,11 +8,7 @@ export function NoSongbookScreen({ title }: { title: string }) {
   const { t } = useTranslation();
   return (
     <AdminScreen title={title}>
-      <EmptyState
-        icon="library-outline"
-        title={t('admin.noSongbook')}
-        detail={t('admin.noSongbookDetail')}
-      >
+      <EmptyState icon="book" title={t('admin.noSongbook')} detail={t('admin.noSongbookDetail')}>
         <Button
           variant="primary"
           label={t('import.title')}

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button, type ButtonProps } from '@/components/ui/Button';
+import { LiveText } from '@/components/ui/LiveText';
 import { useIsOnline } from '@/hooks/app/use-is-online';
 import { layout } from '@/theme/layout';
 import { CHROME_MAX_FONT_SCALE, spacing } from '@/theme/tokens';
@@ -19,15 +19,14 @@ export function PublishBar({ summary, children, disabled, ...buttonProps }: Publ
     <BottomBar>
       <View style={[layout.wrappingRow, styles.actions]}>
         {summary !== undefined && (
-          <AppText
+          <LiveText
             testID="publish-summary"
-            aria-live="polite"
             variant="small"
             maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
             style={styles.summary}
           >
             {summary}
-          </AppText>
+          </LiveText>
         )}
         {children}
         <Button

@@ -13,11 +13,11 @@ export function EmptyDetailPane() {
     <PaneContext value="detail">
       <Screen isTab title="Descant">
         <EmptyState
-          icon="musical-notes-outline"
+          icon="music"
           title={t('reader.chooseHymn')}
           detail={Platform.OS === 'web' ? t('reader.keyboardHint') : undefined}
         >
-          <Button icon="keypad" label={t('jump.title')} onPress={() => setJumpDigits('')} />
+          <Button icon="hash" label={t('jump.title')} onPress={() => setJumpDigits('')} />
         </EmptyState>
       </Screen>
     </PaneContext>

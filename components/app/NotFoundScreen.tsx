@@ -8,7 +8,7 @@ export function NotFoundScreen() {
   const { t } = useTranslation();
   return (
     <Screen title="Descant">
-      <EmptyState icon="compass-outline" title={t('notFound.title')} detail={t('notFound.detail')}>
+      <EmptyState icon="compass" title={t('notFound.title')} detail={t('notFound.detail')}>
         <Button
           variant="primary"
           label={t('notFound.action')}

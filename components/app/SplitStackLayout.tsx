@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useImmersiveState } from '@/contexts/ImmersiveContext';
 import { DetailHymnContext, type Pane, PaneContext } from '@/contexts/PaneContext';
 import { useStyles } from '@/contexts/ThemeContext';
@@ -9,6 +9,7 @@ import { layout } from '@/theme/layout';
 import type { Palette } from '@/theme/palettes';
 import { sizes } from '@/theme/tokens';
 import { EmptyDetailPane } from './EmptyDetailPane';
+import { ScreenSlot } from './ScreenSlot';
 
 /** Routes that are not listed take the whole window. */
 const ROUTE_PANES: Record<string, Pane> = {
@@ -34,35 +35,36 @@ interface SplitStackLayoutProps {
   children: ReactNode;
 }
 
-function getPane(route: StackRoute | undefined): Pane {
-  return ROUTE_PANES[route?.name ?? ''] ?? 'window';
-}
-
 /** In a wide window, shows the stack's topmost list screen beside the screen that it opened. */
 export function SplitStackLayout({ state, descriptors, children }: SplitStackLayoutProps) {
   const styles = useStyles(createStyles);
+  const isWideWindow = useIsWideWindow();
   const [isImmersive] = useImmersiveState();
-  if (!useIsWideWindow()) return children;
+  // The browser's stack has no transitions to keep, and resets the scroll position of lists.
+  if (!isWideWindow && Platform.OS !== 'web') return children;
 
+  const getPane = (route?: StackRoute): Pane =>
+    (isWideWindow && ROUTE_PANES[route?.name ?? '']) || 'window';
   const topRoute = state.routes.at(-1);
   const isSplit = getPane(topRoute) !== 'window' && !isImmersive;
   const listRoute = state.routes.filter((route) => isSplit && getPane(route) === 'list').at(-1);
+  const detailHymnId = isSplit && topRoute?.name === READER_ROUTE ? topRoute.params?.id : undefined;
 
   return (
-    <DetailHymnContext value={topRoute?.name === READER_ROUTE ? topRoute.params?.id : undefined}>
-      <View style={styles.panes}>
+    <DetailHymnContext value={detailHymnId}>
+      <View style={layout.panes}>
         {state.routes.map((route) => (
-          <View
+          <ScreenSlot
             key={route.key}
-            style={[
-              getPane(route) === 'list' ? styles.listPane : layout.fill,
-              route !== topRoute && route !== listRoute && styles.hidden,
-            ]}
+            isActive={route === topRoute}
+            isHidden={route !== topRoute && route !== listRoute}
+            width={getPane(route) === 'list' ? sizes.listPaneWidth : undefined}
           >
             <PaneContext value={getPane(route)}>{descriptors[route.key]?.render()}</PaneContext>
-          </View>
+          </ScreenSlot>
         ))}
         {topRoute === listRoute && <EmptyDetailPane />}
+        {listRoute && <View style={styles.divider} />}
       </View>
     </DetailHymnContext>
   );
@@ -70,11 +72,12 @@ export function SplitStackLayout({ state, descriptors, children }: SplitStackLay
 
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
-    panes: { flex: 1, flexDirection: 'row' },
-    listPane: {
-      width: sizes.listPaneWidth,
-      borderRightWidth: StyleSheet.hairlineWidth,
-      borderColor: colors.paneDivider,
+    divider: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      left: sizes.listPaneWidth,
+      width: 1,
+      backgroundColor: colors.paneDivider,
     },
-    hidden: { display: 'none' },
   });

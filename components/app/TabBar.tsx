@@ -11,10 +11,10 @@ import type { Palette } from '@/theme/palettes';
 import { CHROME_MAX_FONT_SCALE, sizes, spacing } from '@/theme/tokens';
 
 const TABS = [
-  { routeName: 'index', icon: 'book', labelKey: 'hymns.title' },
+  { routeName: 'index', icon: 'book-open', labelKey: 'hymns.title' },
   { routeName: 'search', icon: 'search', labelKey: 'search.title' },
   { routeName: 'favorites', icon: 'star', labelKey: 'favorites.title' },
-  { routeName: 'more', icon: 'ellipsis-horizontal-circle', labelKey: 'more.title' },
+  { routeName: 'more', icon: 'more-horizontal', labelKey: 'more.title' },
 ] as const;
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
@@ -35,9 +35,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               label={t(labelKey)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(routeName)}
-              style={styles.tab}
+              style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
+              <Icon name={icon} color={color} size={22} />
               <AppText
                 variant="caption"
                 color={color}
@@ -68,5 +68,8 @@ const createStyles = (colors: Palette) =>
       justifyContent: 'center',
       gap: 2,
       paddingVertical: spacing.xs,
+      borderTopWidth: 2,
+      borderColor: colors.chrome,
     },
+    selectedTab: { borderColor: colors.accent },
   });

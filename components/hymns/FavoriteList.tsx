@@ -25,8 +25,7 @@ export function FavoriteList() {
   }
 
   if (!query.data) return <PendingState query={query} />;
-  if (query.data.length === 0)
-    return <EmptyState icon="star-outline" title={t('favorites.empty')} />;
+  if (query.data.length === 0) return <EmptyState icon="star" title={t('favorites.empty')} />;
   return (
     <SectionedList
       rows={query.data}

@@ -43,7 +43,7 @@ export function FavoriteRow({ hymn, onUnpin }: { hymn: HymnLabel; onUnpin(): voi
         }
       >
         <IconButton
-          icon="star"
+          icon="star-fill"
           color="accentText"
           label={t('favorites.unpinHymn', { title: hymn.title })}
           onPress={isSwiping ? undefined : onUnpin}

@@ -1,17 +1,15 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/Button';
 import { SearchBoxButton } from '@/components/ui/SearchBox';
 import { useSetJumpDigits } from '@/contexts/JumpContext';
-import { useTheme } from '@/contexts/ThemeContext';
 import { layout } from '@/theme/layout';
-import { radii } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
 
 /** The two ways to a hymn that is not on screen: its words and its number. */
 export function HymnListTools() {
   const { t } = useTranslation();
-  const colors = useTheme();
   const setJumpDigits = useSetJumpDigits();
   return (
     <View style={layout.row}>
@@ -20,12 +18,12 @@ export function HymnListTools() {
         label={t('search.placeholder')}
         onPress={() => router.navigate('/search')}
       />
-      <IconButton
-        icon="keypad"
-        color="onAccent"
-        label={t('jump.numberPad')}
+      <Button
+        variant="primary"
+        label="123"
+        aria-label={`123, ${t('jump.numberPad')}`}
         onPress={() => setJumpDigits('')}
-        style={{ borderRadius: radii.card, backgroundColor: colors.accent }}
+        style={{ borderRadius: radii.card, paddingHorizontal: spacing.lg }}
       />
     </View>
   );

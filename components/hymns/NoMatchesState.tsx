@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 export function NoMatchesState({ onClear }: { onClear(): void }) {
   const { t } = useTranslation();
   return (
-    <EmptyState icon="search-outline" title={t('search.noMatches')}>
+    <EmptyState icon="search" title={t('search.noMatches')}>
       <Button label={t('search.clearFilters')} onPress={onClear} />
     </EmptyState>
   );

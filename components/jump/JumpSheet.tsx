@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
+import { LiveText } from '@/components/ui/LiveText';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { MAX_HYMN_NUMBER } from '@/domain/hymn';
@@ -89,15 +90,14 @@ export function JumpSheet({ digits, onChange }: JumpSheetProps) {
             <AppText variant="display" color={digits ? 'text' : 'textMuted'}>
               {pad.songbook?.abbr} {digits || '…'}
             </AppText>
-            <AppText
+            <LiveText
               testID="jump-preview"
-              aria-live="polite"
               numberOfLines={1}
               color={pad.isMissing ? 'danger' : 'accentText'}
               style={layout.centeredText}
             >
               {describeNumber()}
-            </AppText>
+            </LiveText>
           </View>
           <NumberPad
             canSubmit={digits !== '' && !pad.isMissing}

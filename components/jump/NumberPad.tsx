@@ -27,7 +27,7 @@ export function NumberPad({ canSubmit, onDigit, onDelete, onSubmit }: NumberPadP
     <View style={styles.pad}>
       {DIGITS.filter((digit) => digit !== '0').map(renderDigitKey)}
       <Touchable label={t('jump.deleteDigit')} onPress={onDelete} style={styles.key}>
-        <Icon name="backspace-outline" size={28} />
+        <Icon name="delete" size={28} />
       </Touchable>
       {renderDigitKey('0')}
       <Touchable

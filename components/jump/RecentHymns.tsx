@@ -47,7 +47,7 @@ export function RecentHymns({ onSelect }: { onSelect(hymnId: string): void }) {
         })}
       </ScrollView>
       <IconButton
-        icon="trash-outline"
+        icon="trash-2"
         color="textMuted"
         label={t('jump.clearRecent')}
         onPress={() => updateRecents((current) => ({ ...current, hymnIds: [] }))}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveText } from '@/components/ui/LiveText';
 import { usePane } from '@/contexts/PaneContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -36,9 +36,9 @@ export function AudioBar({ hymn, link }: { hymn: HymnSummary; link: string }) {
           <PlayButton testID="audio-play" track={track} />
           {state.status === 'failed' ? (
             <View style={[layout.chipRow, layout.fill, { justifyContent: 'space-between' }]}>
-              <AppText role="alert" color="danger">
+              <LiveText role="alert" color="danger">
                 {t('audio.unavailable')}
-              </AppText>
+              </LiveText>
               <Chip label={t('common.openExternally')} onPress={() => openLink(link)} />
             </View>
           ) : (

@@ -36,12 +36,7 @@ export function AudioDock() {
             {hasFailed ? t('audio.unavailable') : track.reference}
           </AppText>
         </Touchable>
-        <IconButton
-          icon="close"
-          color="textMuted"
-          label={t('audio.stop')}
-          onPress={media.closeTrack}
-        />
+        <IconButton icon="x" color="textMuted" label={t('audio.stop')} onPress={media.closeTrack} />
       </View>
     </BottomBar>
   );

@@ -8,7 +8,7 @@ import type { AudioTrack } from '@/services/media/audio-player';
 
 const APPEARANCES = {
   paused: { icon: 'play', labelKey: 'audio.play' },
-  failed: { icon: 'refresh', labelKey: 'common.retry' },
+  failed: { icon: 'rotate-cw', labelKey: 'common.retry' },
   buffering: { icon: 'pause', labelKey: 'audio.pause' },
   playing: { icon: 'pause', labelKey: 'audio.pause' },
 } as const;

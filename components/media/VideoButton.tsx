@@ -24,7 +24,7 @@ export function VideoButton({ hymn }: { hymn: HymnDetail }) {
       <Chip
         testID="video-open"
         label={isOnline ? t('video.watch') : t('common.openExternally')}
-        icon="logo-youtube"
+        icon="youtube"
         onPress={() =>
           placement === 'external'
             ? openLink(createYoutubeWatchUrl(videoId))

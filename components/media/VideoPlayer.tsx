@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { LiveText } from '@/components/ui/LiveText';
 import { createYoutubeWatchUrl } from '@/domain/links';
 import { useOpenLink } from '@/hooks/app/use-open-link';
 import type { Video } from '@/services/media/media-player';
@@ -46,9 +46,9 @@ export function VideoPlayer({ video: { videoId, title }, width, height }: VideoP
       )}
       {(status === 'failed' || status === 'overdue') && (
         <View style={styles.notice}>
-          <AppText role="alert" variant="small" color="onChrome" style={layout.centeredText}>
+          <LiveText role="alert" variant="small" color="onChrome" style={layout.centeredText}>
             {status === 'failed' ? t('video.unavailable') : t('video.overdue')}
-          </AppText>
+          </LiveText>
           <Button
             variant="primary"
             label={t('common.openExternally')}

@@ -23,12 +23,7 @@ export function VideoTitleBar({ title, children }: PropsWithChildren<{ title: st
         {title}
       </AppText>
       {children}
-      <IconButton
-        icon="close"
-        color="onChrome"
-        label={t('video.close')}
-        onPress={media.closeVideo}
-      />
+      <IconButton icon="x" color="onChrome" label={t('video.close')} onPress={media.closeVideo} />
     </View>
   );
 }

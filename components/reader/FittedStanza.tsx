@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { type LayoutRectangle, StyleSheet, Text, type TextStyle, View } from 'react-native';
 
-const LINE_HEIGHT = 1.35;
+const LINE_HEIGHT = 1.25;
+/** Sets a new line of verse apart from a wrapped one. */
+const LINE_GAP = 0.4;
 const PROBE_FONT_SIZE = 20;
 const MIN_FONT_SIZE = 8;
 const MAX_FONT_SIZE = 140;
@@ -27,18 +29,18 @@ function estimateFontSize(text: string, probe: Size, area: Size): number {
 }
 
 interface FittedStanzaProps {
-  text: string;
+  lines: string[];
   area: Size;
   style: TextStyle;
 }
 
-/** Shows `text` as large as fits in `area`. Mount it anew when either changes. */
-export function FittedStanza({ text, area, style }: FittedStanzaProps) {
+/** Shows `lines` as large as fits in `area`. Mount it anew when either changes. */
+export function FittedStanza({ lines, area, style }: FittedStanzaProps) {
   const [fontSize, setFontSize] = useState<number | null>(null);
   const [isFitted, setIsFitted] = useState(false);
 
   function adjustFontSize(measured: Size) {
-    if (fontSize === null) return setFontSize(estimateFontSize(text, measured, area));
+    if (fontSize === null) return setFontSize(estimateFontSize(lines.join(' '), measured, area));
     if (measured.height <= area.height || fontSize <= MIN_FONT_SIZE) return setIsFitted(true);
     // The height of wrapped text grows with the square of the font size.
     setFontSize(
@@ -49,15 +51,23 @@ export function FittedStanza({ text, area, style }: FittedStanzaProps) {
   const size = fontSize ?? PROBE_FONT_SIZE;
   return (
     <View style={[fontSize === null && styles.probe, { opacity: isFitted ? 1 : 0 }]}>
-      <Text
+      <View
         key={fontSize}
         testID={isFitted ? 'present-stanza' : undefined}
-        allowFontScaling={false}
         onLayout={(event) => adjustFontSize(event.nativeEvent.layout)}
-        style={[style, { fontSize: size, lineHeight: size * LINE_HEIGHT, textAlign: 'center' }]}
+        style={{ gap: size * LINE_GAP }}
       >
-        {text}
-      </Text>
+        {lines.map((line, index) => (
+          <Text
+            // biome-ignore lint/suspicious/noArrayIndexKey: lines repeat, and never reorder
+            key={index}
+            allowFontScaling={false}
+            style={[style, { fontSize: size, lineHeight: size * LINE_HEIGHT, textAlign: 'center' }]}
+          >
+            {line}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }

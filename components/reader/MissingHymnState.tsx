@@ -16,18 +16,14 @@ export function MissingHymnState({ reader: { query, listPosition } }: { reader: 
   if (listPosition) {
     return (
       <EmptyState
-        icon="book-outline"
+        icon="book-open"
         title={listPosition.entry.title}
         detail={t('lists.unavailable')}
       />
     );
   }
   return (
-    <EmptyState
-      icon="book-outline"
-      title={t('reader.notFound')}
-      detail={t('reader.notFoundDetail')}
-    >
+    <EmptyState icon="book-open" title={t('reader.notFound')} detail={t('reader.notFoundDetail')}>
       <SyncPrompt />
       <Button label={t('notFound.action')} onPress={() => router.dismissTo('/')} />
     </EmptyState>

@@ -44,14 +44,14 @@ export function PageButtons(props: PageButtonsProps) {
       <Animated.View style={{ opacity }}>
         <RoundButton
           testID="page-previous"
-          icon="chevron-back"
+          icon="chevron-left"
           label={previousLabel}
           onPress={onPrevious}
         />
       </Animated.View>
       {children}
       <Animated.View style={{ opacity }}>
-        <RoundButton testID="page-next" icon="chevron-forward" label={nextLabel} onPress={onNext} />
+        <RoundButton testID="page-next" icon="chevron-right" label={nextLabel} onPress={onNext} />
       </Animated.View>
     </View>
   );

@@ -17,7 +17,7 @@ export function PinButton({ hymnId }: { hymnId: string }) {
   return (
     <IconButton
       testID="reader-pin"
-      icon={isPinned ? 'star' : 'star-outline'}
+      icon={isPinned ? 'star-fill' : 'star'}
       color={isPinned ? 'accentOnChrome' : 'onChrome'}
       label={isPinned ? t('favorites.unpin') : t('favorites.pin')}
       onPress={togglePin}

@@ -57,7 +57,7 @@ export function Presentation({ lyrics, reader }: Pick<HymnDetail, 'lyrics'> & { 
           {area && stanza && (
             <FittedStanza
               key={[index, area.width, area.height].join()}
-              text={stanza.lines.join('\n')}
+              lines={stanza.lines}
               area={area}
               style={{
                 color: colors.text,

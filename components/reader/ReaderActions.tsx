@@ -27,12 +27,12 @@ export function ReaderActions({ hymn, params }: { hymn: HymnDetail; params: Read
   const [panel, setPanel] = useState<'text' | 'menu' | 'addToList' | null>(null);
 
   const immersiveAction = {
-    icon: 'expand-outline',
+    icon: 'maximize-2',
     label: t('reader.immersive'),
     onPress: () => setIsImmersive(true),
   } as const;
   const shareAction = {
-    icon: 'share-outline',
+    icon: 'share',
     label: t('common.share'),
     // iOS cannot present the share sheet over a modal that is closing, so the menu closes after.
     onPress: () => shareText(formatHymnForSharing(hymn)).then(() => setPanel(null)),
@@ -47,7 +47,7 @@ export function ReaderActions({ hymn, params }: { hymn: HymnDetail; params: Read
     <>
       <IconButton
         testID="reader-text"
-        icon="text"
+        icon="type"
         color="onChrome"
         label={t('reader.text')}
         onPress={() => setPanel('text')}
@@ -59,32 +59,36 @@ export function ReaderActions({ hymn, params }: { hymn: HymnDetail; params: Read
       <PinButton hymnId={hymn.id} />
       <IconButton
         testID="reader-menu"
-        icon="ellipsis-vertical"
+        icon="more-vertical"
         color="onChrome"
         label={t('reader.menu')}
         onPress={() => setPanel('menu')}
       />
       {panel && (
-        <Sheet title={t(`reader.${panel}`)} onClose={() => setPanel(null)}>
+        <Sheet
+          title={t(`reader.${panel}`)}
+          isTall={panel === 'addToList'}
+          onClose={() => setPanel(null)}
+        >
           {panel === 'text' && <TextSettings />}
           {panel === 'addToList' && <AddToSetlist hymn={hymn} onDone={() => setPanel(null)} />}
           {panel === 'menu' && (
             <>
               <MenuRow {...shareAction} />
               <MenuRow
-                icon="list-outline"
+                icon="list"
                 label={t('reader.addToList')}
                 onPress={() => setPanel('addToList')}
               />
               <MenuRow {...immersiveAction} />
               <MenuRow
-                icon="tv-outline"
+                icon="monitor"
                 label={t('present.title')}
                 onPress={() => openScreen('/present/[id]')}
               />
               {session && (
                 <MenuRow
-                  icon="create-outline"
+                  icon="edit-2"
                   label={t('editor.editTitle')}
                   onPress={() => openScreen('/admin/hymn/[id]')}
                 />

@@ -54,5 +54,5 @@ export function ReaderScroll({ hymn, reader }: { hymn: HymnDetail; reader: Reade
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  page: { gap: spacing.xxl, padding: spacing.xl, paddingBottom: PAGE_BUTTONS_CLEARANCE },
+  page: { gap: spacing.xxl, padding: spacing.lg, paddingBottom: PAGE_BUTTONS_CLEARANCE },
 });

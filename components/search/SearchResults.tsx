@@ -22,11 +22,7 @@ export function SearchResults({ search, onSelect, onClear, children }: SearchRes
   const { text, results } = search.data;
   if (text.trim() === '') {
     return (
-      <EmptyState
-        icon="search-outline"
-        title={t('search.prompt')}
-        detail={t('search.promptDetail')}
-      >
+      <EmptyState icon="search" title={t('search.prompt')} detail={t('search.promptDetail')}>
         {children}
       </EmptyState>
     );

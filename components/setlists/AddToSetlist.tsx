@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import type { HymnLabel } from '@/components/hymns/HymnRow';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { useShowToast } from '@/contexts/ToastContext';
 import { MAX_SETLIST_ENTRIES } from '@/domain/setlist';
 import { useSetlists } from '@/hooks/setlists/use-setlists';
-import { NameDialog } from './NameDialog';
+import { NameForm } from './NameForm';
 
 export function AddToSetlist({ hymn, onDone }: { hymn: HymnLabel; onDone(): void }) {
   const { t } = useTranslation();
@@ -19,26 +20,27 @@ export function AddToSetlist({ hymn, onDone }: { hymn: HymnLabel; onDone(): void
     onDone();
   }
 
+  // A dialog would be a second modal, and iOS can freeze when two close together.
+  if (isNaming) {
+    return (
+      <NameForm
+        onSubmit={(name) => confirmWrite(createSetlist({ name, entries: [entry] }), name)}
+      />
+    );
+  }
   return (
-    <>
-      <MenuRow icon="add" label={t('lists.create')} onPress={() => setIsNaming(true)} />
+    <ScrollView>
+      <MenuRow icon="plus" label={t('lists.create')} onPress={() => setIsNaming(true)} />
       {setlists.map(({ id, name, entries }) => (
         <MenuRow
           key={id}
-          icon="list-outline"
+          icon="list"
           label={name}
           detail={t('common.hymnCount', { count: entries.length })}
           disabled={entries.length >= MAX_SETLIST_ENTRIES}
           onPress={() => confirmWrite(updateSetlist(id, { entries: [...entries, entry] }), name)}
         />
       ))}
-      {isNaming && (
-        <NameDialog
-          title={t('lists.create')}
-          onSubmit={(name) => confirmWrite(createSetlist({ name, entries: [entry] }), name)}
-          onClose={() => setIsNaming(false)}
-        />
-      )}
-    </>
+    </ScrollView>
   );
 }

@@ -56,7 +56,7 @@ export function EntriesEditor({ entries, onChange }: EntriesEditorProps) {
                   onMove={(targetIndex) => onChange(moveItem(entries, index, targetIndex))}
                 />
                 <IconButton
-                  icon="trash-outline"
+                  icon="trash-2"
                   color="danger"
                   label={t('lists.removeEntry', { title: entry.title })}
                   onPress={() => onChange(entries.filter((other) => other !== entries[index]))}
@@ -67,7 +67,7 @@ export function EntriesEditor({ entries, onChange }: EntriesEditorProps) {
         </Card>
       )}
       {entries.length < MAX_SETLIST_ENTRIES ? (
-        <Button icon="add" label={t('lists.addHymn')} onPress={() => setIsAdding(true)} />
+        <Button icon="plus" label={t('lists.addHymn')} onPress={() => setIsAdding(true)} />
       ) : (
         <AppText color="textMuted">{t('lists.full', { limit: MAX_SETLIST_ENTRIES })}</AppText>
       )}

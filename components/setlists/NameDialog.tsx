@@ -1,51 +1,20 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { TextField } from '@/components/ui/TextField';
-import { MAX_SETLIST_NAME_LENGTH, setlistSchema } from '@/domain/setlist';
-import { useErrorText } from '@/hooks/app/use-error-text';
-import { layout } from '@/theme/layout';
+import type { OverlayProps } from '@/components/ui/Overlay';
+import { NameForm, type NameFormProps } from './NameForm';
 
-interface NameDialogProps {
-  title: string;
-  initialName?: string;
-  onSubmit(name: string): void;
-  onClose(): void;
-}
-
-export function NameDialog({ title, initialName = '', onSubmit, onClose }: NameDialogProps) {
-  const { t } = useTranslation();
-  const { describeIssue } = useErrorText();
-  const [name, setName] = useState(initialName);
-  const [error, setError] = useState<string>();
-
-  function submitName() {
-    const result = setlistSchema.shape.name.safeParse(name);
-    if (!result.success) return setError(describeIssue(result.error.issues[0]));
+export function NameDialog({
+  title,
+  initialName,
+  onSubmit,
+  onClose,
+}: NameFormProps & OverlayProps) {
+  function submitName(name: string) {
     onClose();
-    onSubmit(result.data);
+    onSubmit(name);
   }
-
   return (
-    <Dialog
-      title={title}
-      onClose={onClose}
-      actions={<Button variant="primary" label={t('common.save')} onPress={submitName} />}
-    >
-      <View style={layout.gutters}>
-        <TextField
-          autoFocus
-          label={t('fields.name')}
-          placeholder={t('lists.namePlaceholder')}
-          maxLength={MAX_SETLIST_NAME_LENGTH}
-          value={name}
-          error={error}
-          onChangeText={setName}
-          onSubmitEditing={submitName}
-        />
-      </View>
+    <Dialog title={title} onClose={onClose}>
+      <NameForm initialName={initialName} onSubmit={submitName} />
     </Dialog>
   );
 }

@@ -20,7 +20,7 @@ export function SetlistOverview() {
   const createButton = (
     <Button
       variant="primary"
-      icon="add"
+      icon="plus"
       label={t('lists.create')}
       onPress={() => setIsNaming(true)}
     />
@@ -29,7 +29,7 @@ export function SetlistOverview() {
   return (
     <>
       {setlists.length === 0 ? (
-        <EmptyState icon="list-outline" title={t('lists.none')} detail={t('lists.noneDetail')}>
+        <EmptyState icon="list" title={t('lists.none')} detail={t('lists.noneDetail')}>
           {createButton}
         </EmptyState>
       ) : (
@@ -38,10 +38,10 @@ export function SetlistOverview() {
             {setlists.map(({ id, name, entries }) => (
               <MenuRow
                 key={id}
-                icon="list-outline"
+                icon="list"
                 label={name}
                 detail={t('common.hymnCount', { count: entries.length })}
-                trailingIcon="chevron-forward"
+                trailingIcon="chevron-right"
                 onPress={() => openSetlist(id)}
               />
             ))}

@@ -41,29 +41,13 @@ export function SetlistScreen({ setlist: { id, name, entries } }: { setlist: Sav
         )}
         <Card>
           {!isEditing && (
-            <MenuRow
-              icon="create-outline"
-              label={t('lists.edit')}
-              onPress={() => setIsEditing(true)}
-            />
+            <MenuRow icon="edit-2" label={t('lists.edit')} onPress={() => setIsEditing(true)} />
           )}
           {!isEmpty && (
-            <MenuRow
-              icon="share-outline"
-              label={t('lists.share')}
-              onPress={() => setDialog('share')}
-            />
+            <MenuRow icon="share" label={t('lists.share')} onPress={() => setDialog('share')} />
           )}
-          <MenuRow
-            icon="text-outline"
-            label={t('lists.rename')}
-            onPress={() => setDialog('rename')}
-          />
-          <MenuRow
-            icon="trash-outline"
-            label={t('lists.delete')}
-            onPress={() => setDialog('delete')}
-          />
+          <MenuRow icon="type" label={t('lists.rename')} onPress={() => setDialog('rename')} />
+          <MenuRow icon="trash-2" label={t('lists.delete')} onPress={() => setDialog('delete')} />
         </Card>
       </ScrollPage>
       {dialog === 'share' && (

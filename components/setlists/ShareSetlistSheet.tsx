@@ -40,7 +40,7 @@ export function ShareSetlistSheet({ name, entries, onClose }: ShareSetlistSheetP
           onPress={() => shareText(link).then(onClose)}
         />
         <Button
-          icon="document-text-outline"
+          icon="file-text"
           label={t('lists.shareText')}
           onPress={() => shareText(text).then(onClose)}
         />

@@ -35,11 +35,7 @@ export function SharedSetlist({ setlist }: { setlist: Setlist }) {
   if (!entries || (!hasKnownHymn && isSyncing)) return <Skeleton />;
   if (!hasKnownHymn) {
     return (
-      <EmptyState
-        icon="link-outline"
-        title={t('lists.linkError')}
-        detail={t('lists.linkErrors.foreign')}
-      >
+      <EmptyState icon="link" title={t('lists.linkError')} detail={t('lists.linkErrors.foreign')}>
         <SyncPrompt />
       </EmptyState>
     );
@@ -53,7 +49,7 @@ export function SharedSetlist({ setlist }: { setlist: Setlist }) {
       <Button variant="primary" label={t('lists.saveShared')} onPress={saveSetlist} />
       {Platform.OS === 'web' && (
         <Button
-          icon="phone-portrait-outline"
+          icon="smartphone"
           label={t('lists.openInApp')}
           // expo-router drops the fragment of a custom-scheme URL. This one never reaches a server.
           onPress={() => openLink(`${APP_SCHEME}://list?payload=${payload}`)}

@@ -15,10 +15,10 @@ export function AccountCard() {
       <Card>
         <MenuRow
           testID="more-sign-in"
-          icon="log-in-outline"
+          icon="log-in"
           label={t('signIn.title')}
           detail={t('signIn.audience')}
-          trailingIcon="chevron-forward"
+          trailingIcon="chevron-right"
           onPress={() => router.navigate('/sign-in')}
         />
       </Card>
@@ -27,13 +27,13 @@ export function AccountCard() {
   return (
     <Card>
       <MenuRow
-        icon="construct-outline"
+        icon="tool"
         label={t('admin.title')}
-        trailingIcon="chevron-forward"
+        trailingIcon="chevron-right"
         onPress={() => router.navigate('/admin')}
       />
       <MenuRow
-        icon="log-out-outline"
+        icon="log-out"
         label={t('signIn.signOut')}
         detail={session.email}
         onPress={signOut}

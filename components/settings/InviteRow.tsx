@@ -20,9 +20,9 @@ export function InviteRow() {
   return (
     <>
       <MenuRow
-        icon="qr-code-outline"
+        icon="user-plus"
         label={t('more.invite')}
-        trailingIcon="chevron-forward"
+        trailingIcon="chevron-right"
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -13,7 +13,7 @@ export function EmptyLibraryState() {
   if (isSyncing) {
     return (
       <EmptyState
-        icon="cloud-download-outline"
+        icon="download-cloud"
         title={t('sync.downloading')}
         detail={t('sync.downloadingDetail')}
       />
@@ -22,7 +22,7 @@ export function EmptyLibraryState() {
   const isOffline = !isOnline || status === 'offline';
   return (
     <EmptyState
-      icon={isOffline ? 'cloud-offline-outline' : 'book-outline'}
+      icon={isOffline ? 'cloud-off' : 'book-open'}
       title={isOffline ? t('hymns.emptyOffline') : t('hymns.empty')}
       detail={status === 'error' ? errorText : undefined}
     >

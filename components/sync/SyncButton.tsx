@@ -35,7 +35,7 @@ export function SyncButton({ onPress }: { onPress?(): void }) {
       {isSyncing ? (
         <Spinner color="accentOnChrome" />
       ) : (
-        <Icon name="sync" color="accentOnChrome" size={20} />
+        <Icon name="refresh-cw" color="accentOnChrome" size={20} />
       )}
     </Touchable>
   );

@@ -9,7 +9,7 @@ export function SyncPrompt() {
   return (
     <Button
       variant="primary"
-      icon="sync"
+      icon="refresh-cw"
       label={t('sync.action')}
       isBusy={isSyncing}
       onPress={startSync}

@@ -1,11 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { layout } from '@/theme/layout';
 import { radii, spacing } from '@/theme/tokens';
-import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { LiveText } from './LiveText';
 
 interface BannerProps extends PropsWithChildren {
   message: string;
@@ -16,19 +15,18 @@ interface BannerProps extends PropsWithChildren {
 /** A notice that stays until its cause is gone. `children` are its actions. */
 export function Banner({ message, isError, icon, children }: BannerProps) {
   const colors = useTheme();
-  useAnnouncement(isError ? message : undefined);
   return (
     <View
       style={[styles.banner, { backgroundColor: isError ? colors.dangerTint : colors.highlight }]}
     >
       <View style={[layout.row, styles.message]}>
         <Icon
-          name={icon ?? (isError ? 'alert-circle-outline' : 'information-circle-outline')}
+          name={icon ?? (isError ? 'alert-circle' : 'info')}
           color={isError ? 'danger' : 'text'}
         />
-        <AppText role={isError ? 'alert' : 'status'} variant="small" style={layout.fill}>
+        <LiveText role={isError ? 'alert' : 'status'} variant="small" style={layout.fill}>
           {message}
-        </AppText>
+        </LiveText>
       </View>
       {children}
     </View>
@@ -45,5 +43,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.card,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
 });

@@ -9,7 +9,7 @@ import { KeyboardAvoidingView } from './keyboard';
 import { Overlay, OverlayHeader, type OverlayProps } from './Overlay';
 
 export interface DialogProps extends PropsWithChildren<OverlayProps> {
-  /** Gives `children` a fixed height to fill, for content that scrolls by itself. */
+  /** Gives `children` a fixed height to fill, for a list, or for a field above the keyboard. */
   isTall?: boolean;
   isWide?: boolean;
   actions?: ReactNode;

@@ -5,7 +5,7 @@ import { EmptyState } from './EmptyState';
 export function ErrorState({ detail, onRetry }: { detail?: string; onRetry(): void }) {
   const { t } = useTranslation();
   return (
-    <EmptyState icon="alert-circle-outline" title={t('common.errorTitle')} detail={detail}>
+    <EmptyState icon="alert-circle" title={t('common.errorTitle')} detail={detail}>
       <Button variant="primary" label={t('common.retry')} onPress={() => onRetry()} />
     </EmptyState>
   );

@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { layout } from '@/theme/layout';
 import type { Palette } from '@/theme/palettes';
 import { radii, sizes, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
+import { LiveText } from './LiveText';
 
 export interface FieldProps {
   label: string;
@@ -12,21 +12,20 @@ export interface FieldProps {
   error?: string;
 }
 
-/** A form control under its label, with its error or hint beneath. */
+/** A labelled form control. Its error stands above it, where a keyboard cannot cover it. */
 export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>) {
-  useAnnouncement(error);
   return (
     <View style={layout.tightStack}>
       <AppText aria-hidden variant="label">
         {label}
       </AppText>
-      {children}
       {error ? (
-        <AppText role="alert" variant="small" color="danger">
+        <LiveText role="alert" variant="small" color="danger">
           {error}
-        </AppText>
+        </LiveText>
       ) : null}
-      {hint && !error ? (
+      {children}
+      {hint ? (
         <AppText variant="small" color="textMuted">
           {hint}
         </AppText>

@@ -41,7 +41,7 @@ export function Header({ title, titleAction, onBack, actions }: HeaderProps) {
       <View style={styles.row}>
         {onBack && (
           <IconButton
-            icon="chevron-back"
+            icon="chevron-left"
             color="onChrome"
             label={t('common.back')}
             onPress={onBack}
@@ -56,7 +56,7 @@ export function Header({ title, titleAction, onBack, actions }: HeaderProps) {
               style={styles.titleButton}
             >
               {titleText}
-              <Icon name="caret-down" color="accentOnChrome" size={14} />
+              <Icon name="chevron-down" color="accentOnChrome" size={20} />
             </Touchable>
           ) : (
             titleText

@@ -1,8 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import Feather from '@expo/vector-icons/Feather';
+import Octicons from '@expo/vector-icons/Octicons';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ColorName } from '@/theme/palettes';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export const ICON_FONTS = { ...Feather.font, ...Octicons.font };
+
+export type IconName = keyof typeof Feather.glyphMap | 'star-fill';
 
 interface IconProps {
   name: IconName;
@@ -10,7 +13,9 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ name, color = 'text', size = 22 }: IconProps) {
-  const colors = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+export function Icon({ name, color = 'text', size = 20 }: IconProps) {
+  const props = { 'aria-hidden': true, size, color: useTheme()[color] };
+  // Feather has no filled star.
+  if (name === 'star' || name === 'star-fill') return <Octicons {...props} name={name} />;
+  return <Feather {...props} name={name} />;
 }

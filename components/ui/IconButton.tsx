@@ -14,7 +14,7 @@ interface IconButtonProps extends TouchableProps {
 export function IconButton({ icon, color = 'text', isBusy, style, ...props }: IconButtonProps) {
   return (
     <Touchable {...props} aria-busy={isBusy} style={[styles.button, style]}>
-      {isBusy ? <Spinner color={color} /> : <Icon name={icon} color={color} size={24} />}
+      {isBusy ? <Spinner color={color} /> : <Icon name={icon} color={color} size={22} />}
     </Touchable>
   );
 }

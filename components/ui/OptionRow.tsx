@@ -1,8 +1,8 @@
 import { MenuRow } from './MenuRow';
 
 const ICONS = {
-  radio: { checked: 'radio-button-on', unchecked: 'radio-button-off' },
-  checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
+  radio: { checked: 'check-circle', unchecked: 'circle' },
+  checkbox: { checked: 'check-square', unchecked: 'square' },
 } as const;
 
 export type OptionRole = keyof typeof ICONS;

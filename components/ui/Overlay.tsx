@@ -46,7 +46,7 @@ export function OverlayHeader({ title, onClose }: OverlayProps) {
       <AppText role="heading" variant="heading" style={layout.fill}>
         {title}
       </AppText>
-      <IconButton icon="close" color="textMuted" label={t('common.close')} onPress={onClose} />
+      <IconButton icon="x" color="textMuted" label={t('common.close')} onPress={onClose} />
     </View>
   );
 }

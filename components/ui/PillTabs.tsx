@@ -33,5 +33,5 @@ export function PillTabs<Tab extends string>({
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  tabs: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

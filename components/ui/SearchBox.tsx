@@ -38,7 +38,7 @@ export function SearchBox({ label, ...props }: SearchBoxProps) {
       </View>
       {props.value !== '' && (
         <IconButton
-          icon="close-circle"
+          icon="x-circle"
           color="textMuted"
           label={t('search.clearText')}
           onPress={() => props.onChangeText('')}

@@ -1,15 +1,14 @@
-import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
-import { LongList } from './LongList';
+import { LongList, type LongListProps } from './LongList';
 import { SectionHeading } from './SectionHeading';
 
 type Item<Row> = { key: string; title: string } | { key: string; row: Row };
 
 type InheritedProps = 'ListHeaderComponent' | 'ListEmptyComponent' | 'onEndReached';
 
-interface SectionedListProps<Row> extends Pick<FlashListProps<unknown>, InheritedProps> {
+interface SectionedListProps<Row> extends Pick<LongListProps<unknown>, InheritedProps> {
   rows: Row[];
   getRowKey(row: Row): string;
   /** A heading precedes each row whose title differs from the previous row's. */
@@ -36,7 +35,6 @@ export function SectionedList<Row>(props: SectionedListProps<Row>) {
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => ('row' in item ? 'row' : 'heading')}
-      onEndReachedThreshold={3}
       renderItem={({ item }) =>
         'row' in item ? (
           <View style={divider}>{renderRow(item.row)}</View>

@@ -29,12 +29,15 @@ export function Sheet(props: Omit<DialogProps, 'actions'>) {
   return (
     <Overlay title={title} onClose={onClose}>
       <BottomSheet
+        key={isTall ? 'tall' : 'fitted'}
         // The library's defaults make the sheet one unlabelled slider, which hides its content.
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
         backgroundComponent={null}
         handleComponent={SheetHandle}
+        // An attached sheet sits in a clipping box, which a browser scrolls to reveal the focus.
+        detached
         enablePanDownToClose
         enableOverDrag={false}
         enableContentPanningGesture={false}

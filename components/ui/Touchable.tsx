@@ -22,9 +22,9 @@ export function getFeedbackStyle(state: PressableStateCallbackType, isDisabled?:
 export function Touchable({ label, role = 'button', style, ...props }: TouchableProps) {
   return (
     <Pressable
-      {...props}
       role={role}
       aria-label={label}
+      {...props}
       style={(state) => [style, getFeedbackStyle(state, props.disabled)]}
     />
   );

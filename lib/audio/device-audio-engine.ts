@@ -1,5 +1,6 @@
 import { type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
+import type { AudioSource } from '@/domain/links';
 import type { AudioEngine } from './audio-engine';
 
 /** expo-audio 55 has no error field. Delete this once `AudioStatus` has one. */
@@ -10,14 +11,23 @@ function isFailureStatus(status: AudioStatus, previousStatus: AudioStatus | unde
   return status.playbackState === 'idle' && (previousStatus?.playbackState ?? 'idle') !== 'idle';
 }
 
-/** Phones block cleartext HTTP. Browsers upgrade it themselves where they must. */
-function getPlayableUrl(url: string): string {
-  return Platform.OS === 'web' ? url : url.replace(/^http:/, 'https:');
+/** expo-asset caches a download by URL for good, even an error page. A new key bypasses that. */
+let downloadCacheKey = Date.now();
+
+function createPlayer({ provider, url }: AudioSource) {
+  if (Platform.OS === 'web') return createAudioPlayer(url);
+  // iOS can refuse to stream an address that has no file extension.
+  if (Platform.OS === 'ios' && provider === 'drive') {
+    return createAudioPlayer(`${url}&cache=${downloadCacheKey}`, { downloadFirst: true });
+  }
+  // Phones block cleartext HTTP.
+  return createAudioPlayer(url.replace(/^http:/, 'https:'));
 }
 
 export const deviceAudioEngine: AudioEngine = {
   openSource(source, metadata) {
     let hasFailed = false;
+    let selectedRate = 1;
     let previousStatus: AudioStatus | undefined;
     const recordFailure = () => {
       hasFailed = true;
@@ -29,13 +39,13 @@ export const deviceAudioEngine: AudioEngine = {
       shouldPlayInBackground: true,
       interruptionMode: 'doNotMix',
     }).catch(recordFailure);
-    const player = createAudioPlayer(getPlayableUrl(source.url), {
-      // iOS can refuse to stream an address that has no file extension.
-      downloadFirst: Platform.OS === 'ios' && source.provider === 'drive',
-    });
+    const player = createPlayer(source);
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
       if (isFailureStatus(status, previousStatus)) recordFailure();
       previousStatus = status;
+      // iOS resets the rate on each repeat, and ignores one that is set while buffering.
+      if (status.playing && status.playbackRate !== selectedRate)
+        player.setPlaybackRate(selectedRate, 'high');
     });
     player.setActiveForLockScreen(true, metadata, {
       showSeekBackward: true,
@@ -52,13 +62,16 @@ export const deviceAudioEngine: AudioEngine = {
       }),
       play: () => player.play(),
       pause: () => player.pause(),
-      seekTo: (position) => player.seekTo(position).catch(recordFailure),
+      // Without tolerances of 0, iOS may land far from `position`.
+      seekTo: (position) => player.seekTo(position, 0, 0).catch(recordFailure),
       setOptions({ isLooping, playbackRate }) {
+        selectedRate = playbackRate;
         player.loop = isLooping;
         player.shouldCorrectPitch = true;
         player.setPlaybackRate(playbackRate, 'high');
       },
       release() {
+        if (!player.isLoaded) downloadCacheKey = Date.now();
         subscription.remove();
         player.pause();
         player.clearLockScreenControls();

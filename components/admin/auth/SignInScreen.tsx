@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/app/Screen';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LiveText } from '@/components/ui/LiveText';
 import { useAdminSession } from '@/contexts/AdminSessionContext';
 import { useSignIn } from '@/hooks/admin/use-sign-in';
 import { useGoBack } from '@/hooks/app/use-go-back';
@@ -21,20 +21,20 @@ export function SignInScreen() {
 
   return (
     <Screen title={t('signIn.title')}>
-      <EmptyState icon="key-outline" title={t('signIn.audience')} detail={t('signIn.detail')}>
+      <EmptyState icon="key" title={t('signIn.audience')} detail={t('signIn.detail')}>
         <Button
           testID="sign-in-google"
           variant="primary"
-          icon="logo-google"
+          icon="log-in"
           label={t('signIn.withGoogle')}
           disabled={!isAvailable}
           isBusy={isBusy}
           onPress={startSignIn}
         />
         {problem !== undefined && (
-          <AppText role="alert" color="danger" style={layout.centeredText}>
+          <LiveText role="alert" color="danger" style={layout.centeredText}>
             {problem}
-          </AppText>
+          </LiveText>
         )}
       </EmptyState>
     </Screen>

@@ -26,10 +26,10 @@ export function BoardListScreen() {
         {boards.map(({ id, name, date, entries }) => (
           <MenuRow
             key={id}
-            icon="easel-outline"
+            icon="calendar"
             label={name}
             detail={`${formatDay(date)} · ${t('common.hymnCount', { count: entries.length })}`}
-            trailingIcon="chevron-forward"
+            trailingIcon="chevron-right"
             onPress={() => router.push(`/admin/boards/${id}`)}
           />
         ))}
@@ -42,7 +42,7 @@ export function BoardListScreen() {
         <AppText color="textMuted">{t('board.hint')}</AppText>
         <Button
           variant="primary"
-          icon="add"
+          icon="plus"
           label={t('board.create')}
           onPress={() => router.push(`/admin/boards/${NEW_DRAFT_KEY}`)}
         />

@@ -32,23 +32,23 @@ export function AdminTools({ songbookId, isSidebar, onUndo }: AdminToolsProps) {
   const { t } = useTranslation();
   const colors = useTheme();
   const params = songbookId ? { songbookId } : {};
-  const newHymn = createLink('add', t('editor.newTitle'), {
+  const newHymn = createLink('plus', t('editor.newTitle'), {
     pathname: '/admin/hymn/[id]',
     params: { ...params, id: NEW_DRAFT_KEY },
   });
   const numberingTools: Tool[] = [
-    createLink('swap-vertical', t('swap.title'), { pathname: '/admin/swap', params }),
-    createLink('reorder-three', t('rearrange.title'), { pathname: '/admin/rearrange', params }),
-    createLink('arrow-redo-outline', t('transfer.title'), { pathname: '/admin/transfer', params }),
-    { icon: 'arrow-undo-outline', label: t('common.undo'), disabled: !onUndo, onPress: onUndo },
+    createLink('repeat', t('swap.title'), { pathname: '/admin/swap', params }),
+    createLink('menu', t('rearrange.title'), { pathname: '/admin/rearrange', params }),
+    createLink('corner-up-right', t('transfer.title'), { pathname: '/admin/transfer', params }),
+    { icon: 'rotate-ccw', label: t('common.undo'), disabled: !onUndo, onPress: onUndo },
   ];
   const libraryTools = [
-    createLink('funnel-outline', t('filters.title'), '/admin/filters'),
-    createLink('easel-outline', t('board.title'), '/admin/boards'),
-    createLink('cloud-upload-outline', t('import.title'), '/admin/import'),
-    createLink('download-outline', t('export.title'), { pathname: '/admin/export', params }),
-    createLink('time-outline', t('history.title'), '/admin/history'),
-    createLink('archive-outline', t('retire.title'), { pathname: '/admin/retire', params }),
+    createLink('filter', t('filters.title'), '/admin/filters'),
+    createLink('calendar', t('board.title'), '/admin/boards'),
+    createLink('upload-cloud', t('import.title'), '/admin/import'),
+    createLink('download', t('export.title'), { pathname: '/admin/export', params }),
+    createLink('clock', t('history.title'), '/admin/history'),
+    createLink('archive', t('retire.title'), { pathname: '/admin/retire', params }),
   ];
 
   if (!isSidebar) {

@@ -57,7 +57,7 @@ export function CatalogScreen() {
                 testID="admin-row"
                 hymn={hymn}
                 isNumberOnly
-                trailing={<Icon name="create-outline" color="textMuted" size={18} />}
+                trailing={<Icon name="edit-2" color="textMuted" size={18} />}
                 onPress={() => router.push(`/admin/hymn/${hymn.id}`)}
               />
             )}

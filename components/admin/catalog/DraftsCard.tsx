@@ -17,9 +17,9 @@ export function DraftsCard() {
   const renderDraft = (id: string, label: string, href: Href) => (
     <MenuRow
       key={id}
-      icon="create-outline"
+      icon="edit-2"
       label={label}
-      trailingIcon="chevron-forward"
+      trailingIcon="chevron-right"
       onPress={() => router.push(href)}
     />
   );

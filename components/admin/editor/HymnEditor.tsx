@@ -67,7 +67,7 @@ export function HymnEditor({ title, draftKey, library, createBase }: HymnEditorP
         <>
           {deleteHymn && (
             <IconButton
-              icon="time-outline"
+              icon="clock"
               color="onChrome"
               label={t('history.title')}
               onPress={() =>
@@ -77,7 +77,7 @@ export function HymnEditor({ title, draftKey, library, createBase }: HymnEditorP
           )}
           {!isWideWindow && (
             <IconButton
-              icon="eye-outline"
+              icon="eye"
               color="onChrome"
               label={t('editor.preview')}
               onPress={() => setIsPreviewOpen(true)}

@@ -168,4 +168,6 @@ export function HymnFields({
   );
 }
 
-const styles = StyleSheet.create({ lyrics: { minHeight: 360, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({
+  lyrics: { minHeight: 360, lineHeight: 24, textAlignVertical: 'top' },
+});

@@ -76,7 +76,7 @@ function FiltersEditor({ library }: { library: AdminLibrary }) {
           onMove={(targetIndex) => editor.setEntries(kind, moveItem(entries, index, targetIndex))}
         />
         <IconButton
-          icon="trash-outline"
+          icon="trash-2"
           color={usage.has(id) ? 'textMuted' : 'danger'}
           label={t('filters.deleteEntry', { name })}
           onPress={() => deleteEntry(entry)}
@@ -110,7 +110,7 @@ function FiltersEditor({ library }: { library: AdminLibrary }) {
                   {t('filters.hint')}
                 </AppText>
                 <Button
-                  icon="add"
+                  icon="plus"
                   label={t(`filters.${kind}.add`)}
                   onPress={() =>
                     setEditedEntry({ id: createRandomId(), name: '', order: entries.length })

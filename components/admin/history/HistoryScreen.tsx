@@ -13,19 +13,19 @@ import { usePublicationText } from '@/hooks/admin/use-publication-text';
 import { layout } from '@/theme/layout';
 
 const KIND_ICONS: Record<PublicationKind, IconName> = {
-  create: 'add-circle-outline',
-  edit: 'create-outline',
-  delete: 'trash-outline',
-  swap: 'swap-vertical',
-  rearrange: 'reorder-three',
-  undo: 'arrow-undo-outline',
-  transfer: 'arrow-redo-outline',
-  filters: 'funnel-outline',
-  board: 'easel-outline',
-  import: 'cloud-upload-outline',
-  retire: 'archive-outline',
-  restore: 'time-outline',
-  revert: 'arrow-undo-outline',
+  create: 'plus-circle',
+  edit: 'edit-2',
+  delete: 'trash-2',
+  swap: 'repeat',
+  rearrange: 'menu',
+  undo: 'rotate-ccw',
+  transfer: 'corner-up-right',
+  filters: 'filter',
+  board: 'calendar',
+  import: 'upload-cloud',
+  retire: 'archive',
+  restore: 'clock',
+  revert: 'rotate-ccw',
 };
 
 export function HistoryScreen() {
@@ -47,13 +47,13 @@ export function HistoryScreen() {
           rows={query.data.pages.flatMap((page) => page.publications)}
           getRowKey={({ version }) => String(version)}
           onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-          ListEmptyComponent={<EmptyState icon="time-outline" title={t('history.empty')} />}
+          ListEmptyComponent={<EmptyState icon="clock" title={t('history.empty')} />}
           renderRow={(publication) => (
             <MenuRow
               {...describePublication(publication)}
               testID="history-row"
               icon={KIND_ICONS[publication.kind]}
-              trailingIcon="chevron-forward"
+              trailingIcon="chevron-right"
               onPress={() =>
                 router.push({
                   pathname: '/admin/history/[version]',

@@ -57,7 +57,7 @@ export function HymnChangeView({
           <SectionDiff before={describeState(before)} after={describeState(after)} />
           {before && onRestore && (
             <Button
-              icon="time-outline"
+              icon="clock"
               label={currentVersion === null ? t('history.bringBack') : t('history.restore')}
               disabled={isBusy}
               onPress={onRestore}

@@ -101,7 +101,7 @@ export function PublicationScreen() {
         )}
       </ScrollPage>
       <PublishBar
-        icon="arrow-undo-outline"
+        icon="rotate-ccw"
         label={t('history.revert')}
         isBusy={isPublishing}
         onPress={() => setIsConfirming(true)}

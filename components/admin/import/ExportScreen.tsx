@@ -62,7 +62,7 @@ export function ExportScreen() {
         </Card>
       </ScrollPage>
       <PublishBar
-        icon="download-outline"
+        icon="download"
         label={t('export.action')}
         isBusy={download.isPending}
         onPress={() => download.mutate()}

@@ -34,11 +34,7 @@ export function ImportFileRow({ file, session }: { file: PreviewFile; session: I
       <ImportProblems item={file} name={file.name} session={session} />
       {file.table && (
         <View style={layout.chipRow}>
-          <Chip
-            icon="grid-outline"
-            label={t('import.columns')}
-            onPress={() => setIsMapping(true)}
-          />
+          <Chip icon="columns" label={t('import.columns')} onPress={() => setIsMapping(true)} />
           <AppText variant="small" color="textMuted" style={layout.shrink}>
             {[...new Set(mapping)]
               .flatMap((field) => (field ? describeField(field) : []))

@@ -28,7 +28,7 @@ export function ImportHymnRow({ hymn, session }: { hymn: PreviewHymn; session: I
       <MenuRow
         label={title}
         detail={details.filter(Boolean).join(' · ')}
-        trailingIcon="eye-outline"
+        trailingIcon="eye"
         onPress={() => setIsPreviewOpen(true)}
       />
       {hymn.problems.length + hymn.notes.length > 0 && (

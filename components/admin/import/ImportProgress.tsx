@@ -24,7 +24,7 @@ export function ImportProgress({
   if (isPublished && !isSyncing) {
     return (
       <EmptyState
-        icon="checkmark"
+        icon="check"
         title={t('import.done', { count: hymnCount })}
         detail={t('import.doneDetail')}
       >
@@ -37,7 +37,7 @@ export function ImportProgress({
     ? PUBLISH_SHARE + (1 - PUBLISH_SHARE) * (progress ?? 0)
     : PUBLISH_SHARE / 2;
   return (
-    <EmptyState icon="cloud-upload-outline" title={title}>
+    <EmptyState icon="upload-cloud" title={title}>
       <View style={{ width: 240 }}>
         <ProgressTrack label={title} fraction={fraction} />
       </View>

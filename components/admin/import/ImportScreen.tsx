@@ -30,19 +30,15 @@ export function ImportScreen() {
   if (files.length > 0) return <ImportReview files={files} onReset={() => setFiles([])} />;
   return (
     <AdminScreen title={t('import.title')} failure={failure}>
-      <EmptyState
-        icon="cloud-upload-outline"
-        title={t('import.prompt')}
-        detail={t('import.promptDetail')}
-      >
+      <EmptyState icon="upload-cloud" title={t('import.prompt')} detail={t('import.promptDetail')}>
         <Button
           variant="primary"
-          icon="document-outline"
+          icon="file"
           label={t('import.chooseFiles')}
           onPress={() => pickFiles().then(acceptFiles, reportPickerFailure)}
         />
         <Button
-          icon="folder-outline"
+          icon="folder"
           label={t('import.chooseFolder')}
           onPress={() => pickDirectoryFiles().then(acceptFiles, reportPickerFailure)}
         />

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { type HymnLabel, HymnRow } from '@/components/hymns/HymnRow';
+import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { RowWithActions } from '@/components/ui/RowWithActions';
+import { layout } from '@/theme/layout';
 import { sizes } from '@/theme/tokens';
 
 interface RearrangeRowProps {
@@ -24,22 +26,11 @@ export function RearrangeRow({
   onDragEnd,
 }: RearrangeRowProps) {
   const { t } = useTranslation();
-  const detail =
-    hymn.number === hymn.storedNumber
-      ? undefined
-      : t('rearrange.previousNumber', { number: hymn.storedNumber });
+  const hasMoved = hymn.number !== hymn.storedNumber;
   return (
     <RowWithActions
       isHighlighted={isHighlighted}
-      row={
-        <HymnRow
-          testID="rearrange-row"
-          hymn={hymn}
-          isNumberOnly
-          detail={detail}
-          onPress={onPress}
-        />
-      }
+      row={<HymnRow testID="rearrange-row" hymn={hymn} isNumberOnly onPress={onPress} />}
     >
       {/* Keyboards and screen readers press the row instead, which asks for a number. */}
       <Pressable
@@ -48,10 +39,16 @@ export function RearrangeRow({
         tabIndex={-1}
         disabled={!isMovable}
         onPressIn={onDragStart}
-        onPressOut={onDragEnd}
+        // A browser ends the press just before the list takes over the drag, which would cancel it.
+        onPressOut={() => setTimeout(onDragEnd)}
         style={styles.handle}
       >
-        {isMovable && <Icon name="reorder-three" color="textMuted" size={28} />}
+        {isMovable && <Icon name="menu" color="textMuted" />}
+        {hasMoved && (
+          <AppText variant="caption" color="accentText" style={layout.centeredText}>
+            {t('rearrange.previousNumber', { number: hymn.storedNumber })}
+          </AppText>
+        )}
       </Pressable>
     </RowWithActions>
   );
@@ -60,7 +57,7 @@ export function RearrangeRow({
 const styles = StyleSheet.create({
   handle: {
     width: sizes.rowHeight,
-    height: sizes.rowHeight,
+    minHeight: sizes.rowHeight,
     alignItems: 'center',
     justifyContent: 'center',
     // Keeps a browser from scrolling or selecting text during the drag.

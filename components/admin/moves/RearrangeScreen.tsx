@@ -38,9 +38,8 @@ function RearrangeTool({ title, songbook, hymns, songbookSelect }: SongbookToolP
     }))
     .sort((left, right) => left.number - right.number);
 
-  // Only the moved hymn can be dragged again, so a drop index is also an index into `hymns`.
   function dropHymn(fromIndex: number, toIndex: number) {
-    const dragged = rows[fromIndex];
+    const dragged = hymns[fromIndex];
     const target = hymns[Math.min(toIndex, hymns.length - 1)];
     if (dragged && target) setMove({ hymnId: dragged.id, targetNumber: target.number });
   }
@@ -63,13 +62,14 @@ function RearrangeTool({ title, songbook, hymns, songbookSelect }: SongbookToolP
         data={rows}
         keyExtractor={(hymn) => hymn.id}
         onReordered={dropHymn}
+        keyboardShouldPersistTaps="handled"
         containerStyle={[layout.fill, layout.column]}
         ListHeaderComponent={<View style={layout.padded}>{songbookSelect}</View>}
         renderItem={({ item, isActive, onDragStart, onDragEnd }) => (
           <RearrangeRow
             hymn={item}
             isHighlighted={isActive || item.id === movedHymn?.id}
-            isMovable={!movedHymn || item.id === movedHymn.id}
+            isMovable={!movedHymn}
             onPress={() => setDialogSource(String(item.storedNumber))}
             onDragStart={onDragStart}
             onDragEnd={onDragEnd}
