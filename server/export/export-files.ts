@@ -5,6 +5,9 @@ import { formatCsv } from './csv';
 import { formatOpenLyrics } from './openlyrics';
 import type { SongbookFile } from './songbook-files';
 
+/** The default memory level allocates a large hash table for each entry, however small. */
+const DEFLATE_OPTIONS = { mem: 4 } as const;
+
 interface ExportFile {
   /** Relative, and of ASCII letters, digits and hyphens, so it is safe on a disk or in a header. */
   path: string;
@@ -53,7 +56,7 @@ export async function* generateZip(files: Iterable<ExportFile>): AsyncGenerator<
     chunks.push(chunk);
   });
   for (const { path, text } of files) {
-    const entry = new ZipDeflate(path);
+    const entry = new ZipDeflate(path, DEFLATE_OPTIONS);
     zip.add(entry);
     for await (const chunk of iterateChunks(Buffer.from(text))) entry.push(chunk);
     entry.push(new Uint8Array(), true);

@@ -26,6 +26,7 @@ const CODE_PAGES = {
   cp1255: 'windows-1255',
   cp1256: 'windows-1256',
   cp1257: 'windows-1257',
+  'mac-roman': 'macintosh',
   cp874: 'windows-874',
   cp932: 'shift_jis',
   cp949: 'euc-kr',

@@ -13,7 +13,7 @@ import type { Archive } from './zip';
 
 export const WORKBOOK_PATH = 'xl/workbook.xml';
 const MAX_GRID_CELL_COUNT = 10_000_000;
-/** LibreOffice writes a sheet's last row, number 1,048,576, if a whole column is formatted. */
+/** An ordinary sheet may hold an empty but formatted row as far down as row 1,048,576. */
 const MAX_FORMATTED_ROW_COUNT = 4_000_000;
 const MAX_SHEET_COUNT = 100;
 const WORKBOOK_PART = /^xl\/(?:_rels\/|worksheets\/)?(?!calcChain)[^/]+\.(?:xml|rels)$/;

@@ -100,19 +100,15 @@ function hasOneVerse({ blocks }: Entry): boolean {
 }
 
 /** A book is laid out one way throughout, so the majority of its hymns settles each doubt. */
-function holdsForMost(entries: Entry[], predicate: (entry: Entry) => boolean): boolean {
-  return entries.filter(predicate).length * 2 > entries.length;
+function getFraction(entries: Entry[], predicate: (entry: Entry) => boolean): number {
+  return entries.filter(predicate).length / Math.max(entries.length, 1);
 }
 
 async function createHymns(entries: Entry[]): Promise<SourceHymn[]> {
-  const hasTitleLines = holdsForMost(
-    entries.filter(({ heading }) => !heading.text),
-    hasTitleLine
-  );
-  const hasSungHeadings = holdsForMost(
-    entries.filter(({ heading }) => heading.text),
-    hasSungHeading
-  );
+  const untitled = entries.filter(({ heading }) => !heading.text);
+  const titled = entries.filter(({ heading }) => heading.text);
+  const hasTitleLines = getFraction(untitled, hasTitleLine) >= 0.5;
+  const hasSungHeadings = getFraction(titled, hasSungHeading) > 0.5;
   // These are the numbered verses of one song without a heading.
   if (hasSungHeadings && entries.length > 1 && entries.every(hasOneVerse)) return [];
 

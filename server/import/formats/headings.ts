@@ -65,9 +65,10 @@ function readAsHeading(reading: Reading, line: NumberedLine): Reading {
     cost += numberCost;
     if (line.precedesGap !== heading.precedesGap) cost += COSTS.changedSpacing;
     // A line that breaks both the sequence and the style is hardly a heading.
-    if (line.style !== heading.style) cost += numberCost + COSTS.changedStyle;
-    if (line.style !== heading.style && line.style === verseStyle)
-      cost += COSTS.headingInVerseStyle;
+    if (line.style !== heading.style) {
+      cost += numberCost + COSTS.changedStyle;
+      if (line.style === verseStyle) cost += COSTS.headingInVerseStyle;
+    }
   }
   if (!line.followsGap && !line.isMarked) cost += COSTS.headingWithoutGap;
   if (isUnfinishedSentence(line.text)) cost += COSTS.unfinishedTitle;
