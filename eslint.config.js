@@ -18,11 +18,32 @@ const MISSING_IN_HERMES = [
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', property: 'supportedValuesOf' },
+  { object: 'AbortSignal', property: 'abort' },
+  { object: 'Response', property: 'json' },
   { object: 'crypto' },
+  { object: 'WebAssembly' },
+  { property: 'formatRange' },
+  { property: 'formatToParts' },
   { property: 'throwIfAborted' },
   { property: 'toSorted' },
   { property: 'isWellFormed' },
   { property: 'toWellFormed' },
+];
+
+const BROWSER_GLOBALS = [
+  'window',
+  'document',
+  'navigator',
+  'location',
+  'localStorage',
+  'sessionStorage',
+  'DOMException',
+  'BroadcastChannel',
+  'MessageChannel',
+  'CompressionStream',
+  'DecompressionStream',
+  'FinalizationRegistry',
 ];
 
 function restrictImports(directory, forbiddenDirectories) {
@@ -72,7 +93,7 @@ export default defineConfig([
       ],
       'no-restricted-globals': [
         'error',
-        ...['window', 'document', 'navigator', 'localStorage', 'DOMException'].map((name) => ({
+        ...BROWSER_GLOBALS.map((name) => ({
           name,
           message: 'Browser APIs belong in a .web.ts file.',
         })),

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { sizes, spacing } from './tokens';
+import { radii, sizes, spacing } from './tokens';
 
 /** Layout styles that do not depend on the palette. */
 export const layout = StyleSheet.create({
@@ -16,6 +16,13 @@ export const layout = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
+  },
+  roundButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
   },
   stack: { gap: spacing.md },
   tightStack: { gap: spacing.xs },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Dimensions, Platform, StyleSheet, View } from 'react-native';
 import { useImmersiveState } from '@/contexts/ImmersiveContext';
 import { DetailHymnContext, type Pane, PaneContext } from '@/contexts/PaneContext';
 import { useStyles } from '@/contexts/ThemeContext';
@@ -35,13 +35,20 @@ interface SplitStackLayoutProps {
   children: ReactNode;
 }
 
+const MIN_TABLET_WIDTH = 600;
+
+/** Other windows can cross the breakpoint, and changing to the native stack would remount every screen. */
+function isPhone(): boolean {
+  const { width, height } = Dimensions.get('screen');
+  return Platform.OS !== 'web' && Math.min(width, height) < MIN_TABLET_WIDTH;
+}
+
 /** In a wide window, shows the stack's topmost list screen beside the screen that it opened. */
 export function SplitStackLayout({ state, descriptors, children }: SplitStackLayoutProps) {
   const styles = useStyles(createStyles);
   const isWideWindow = useIsWideWindow();
   const [isImmersive] = useImmersiveState();
-  // The browser's stack has no transitions to keep, and resets the scroll position of lists.
-  if (!isWideWindow && Platform.OS !== 'web') return children;
+  if (!isWideWindow && isPhone()) return children;
 
   const getPane = (route?: StackRoute): Pane =>
     (isWideWindow && ROUTE_PANES[route?.name ?? '']) || 'window';

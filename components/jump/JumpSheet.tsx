@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { LiveText } from '@/components/ui/LiveText';
@@ -11,7 +11,7 @@ import { createDigitActions, useKeyActions } from '@/hooks/app/use-key-actions';
 import { useOpenHymn } from '@/hooks/app/use-open-hymn';
 import { useNumberPad } from '@/hooks/search/use-number-pad';
 import { layout } from '@/theme/layout';
-import { spacing } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 import { NumberPad } from './NumberPad';
 import { RecentHymns } from './RecentHymns';
 
@@ -30,6 +30,7 @@ export function JumpSheet({ digits, onChange }: JumpSheetProps) {
   const { t } = useTranslation();
   const openHymn = useOpenHymn();
   const pad = useNumberPad(digits);
+  const isShortWindow = useWindowDimensions().height < sizes.shortBreakpoint;
   const [isChoosingSongbook, setIsChoosingSongbook] = useState(false);
 
   function jumpToHymn(id: string) {
@@ -76,36 +77,39 @@ export function JumpSheet({ digits, onChange }: JumpSheetProps) {
       {isChoosingSongbook ? (
         songbookOptions
       ) : (
-        <>
-          <RecentHymns onSelect={jumpToHymn} />
-          <View style={styles.display}>
-            {pad.songbook && (
-              <Chip
-                testID="jump-songbook"
-                label={pad.songbook.name}
-                trailingIcon="chevron-down"
-                onPress={() => setIsChoosingSongbook(true)}
-              />
-            )}
-            <AppText variant="display" color={digits ? 'text' : 'textMuted'}>
-              {pad.songbook?.abbr} {digits || '…'}
-            </AppText>
-            <LiveText
-              testID="jump-preview"
-              numberOfLines={1}
-              color={pad.isMissing ? 'danger' : 'accentText'}
-              style={layout.centeredText}
-            >
-              {describeNumber()}
-            </LiveText>
+        <View style={isShortWindow && layout.row}>
+          <View style={isShortWindow && layout.fill}>
+            <RecentHymns onSelect={jumpToHymn} />
+            <View style={styles.display}>
+              {pad.songbook && (
+                <Chip
+                  testID="jump-songbook"
+                  label={pad.songbook.name}
+                  trailingIcon="chevron-down"
+                  onPress={() => setIsChoosingSongbook(true)}
+                />
+              )}
+              <AppText variant="display" color={digits ? 'text' : 'textMuted'}>
+                {pad.songbook?.abbr} {digits || '…'}
+              </AppText>
+              <LiveText
+                testID="jump-preview"
+                numberOfLines={1}
+                color={pad.isMissing ? 'danger' : 'accentText'}
+                style={layout.centeredText}
+              >
+                {describeNumber()}
+              </LiveText>
+            </View>
           </View>
           <NumberPad
+            isCompact={isShortWindow}
             canSubmit={digits !== '' && !pad.isMissing}
             onDigit={typeDigit}
             onDelete={deleteDigit}
             onSubmit={submitNumber}
           />
-        </>
+        </View>
       )}
     </Sheet>
   );

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
+import { useDetailHymnId } from '@/contexts/PaneContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useObservable } from '@/contexts/use-observable';
 import { useOpenHymn } from '@/hooks/app/use-open-hymn';
@@ -17,7 +18,8 @@ export function AudioDock() {
   const { media } = useRuntime();
   const openHymn = useOpenHymn();
   const { track, status } = useObservable(media.audioState);
-  if (!track) return null;
+  const detailHymnId = useDetailHymnId();
+  if (!track || track.hymnId === detailHymnId) return null;
 
   const hasFailed = status === 'failed';
   return (

@@ -4,15 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { AddToSetlist } from '@/components/setlists/AddToSetlist';
 import { TextSettings } from '@/components/settings/TextSettings';
+import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { Touchable } from '@/components/ui/Touchable';
 import { useAdminSession } from '@/contexts/AdminSessionContext';
 import { useImmersiveState } from '@/contexts/ImmersiveContext';
 import { formatHymnForSharing } from '@/domain/hymn';
 import { useShareText } from '@/hooks/app/use-share-text';
 import type { ReaderParams } from '@/services/hymns/hymn-sequence';
 import type { HymnDetail } from '@/services/hymns/read-hymn';
+import { layout } from '@/theme/layout';
 import { PinButton } from './PinButton';
 
 /** The window widths from which the header has room for an action that the menu also offers. */
@@ -45,13 +48,16 @@ export function ReaderActions({ hymn, params }: { hymn: HymnDetail; params: Read
 
   return (
     <>
-      <IconButton
+      <Touchable
         testID="reader-text"
-        icon="type"
-        color="onChrome"
         label={t('reader.text')}
         onPress={() => setPanel('text')}
-      />
+        style={layout.roundButton}
+      >
+        <AppText aria-hidden variant="serifHeading" color="onChrome" allowFontScaling={false}>
+          Aa
+        </AppText>
+      </Touchable>
       {width / fontScale >= MIN_WIDTHS.immersive && (
         <IconButton color="onChrome" {...immersiveAction} />
       )}

@@ -1,7 +1,7 @@
 import { MenuRow } from './MenuRow';
 
 const ICONS = {
-  radio: { checked: 'check-circle', unchecked: 'circle' },
+  radio: { checked: 'check-circle-fill', unchecked: 'circle' },
   checkbox: { checked: 'check-square', unchecked: 'square' },
 } as const;
 
