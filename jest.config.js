@@ -11,10 +11,34 @@ function createNodeProject(name) {
   };
 }
 
+function createExpoTransform(caller) {
+  return ['babel-jest', { presets: ['expo/internal/babel-preset'], caller }];
+}
+
+/** Renders the app as one phone platform does, with only the native modules mocked. */
+function createPhoneProject(platform) {
+  const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/component'],
+    testEnvironment: '<rootDir>/test/component/support/environment.mjs',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/component/support/native-mocks.ts'],
+    transform: {
+      'node_modules.+\\.[jt]sx?$': createExpoTransform({ ...caller, isNodeModule: true }),
+      '\\.[jt]sx?$': createExpoTransform(caller),
+    },
+    moduleNameMapper,
+  };
+}
+
 export default {
   testTimeout: 60_000,
   projects: [
     createNodeProject('unit'),
     { ...createNodeProject('server'), globalSetup: '<rootDir>/test/support/postgres-setup.js' },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
   ],
 };

@@ -79,4 +79,8 @@ describe('iOS', () => {
   test('has one background mode, for audio', () => {
     expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
   });
+
+  test("keeps favorites and lists in the device's backup", () => {
+    expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+  });
 });
