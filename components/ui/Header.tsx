@@ -89,7 +89,8 @@ const createStyles = (colors: Palette) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.xs,
-      paddingRight: spacing.sm,
+      marginLeft: -spacing.xs,
+      paddingHorizontal: spacing.xs,
       borderRadius: radii.field,
     },
   });
