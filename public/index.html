@@ -23,6 +23,11 @@
       #root {
         display: flex;
       }
+      /* Keeps a focused field's label and error in view. */
+      input,
+      textarea {
+        scroll-margin: 72px;
+      }
       noscript {
         color: #e8e8e8;
       }

@@ -56,7 +56,7 @@ test('the app can be installed', async ({ app, page, context }) => {
   });
 });
 
-test('a new release waits until the open hymn is closed', async ({ page, context, server }) => {
+test('a new release waits until the open hymn is closed', async ({ page, server }) => {
   const proxy = await startFaultProxy(server.url);
   await page.goto(`${proxy.url}/hymn/sb-1`);
   await waitForServiceWorker(page);
@@ -104,15 +104,17 @@ test('a second tab reads offline after the first closes', async ({ app, page, co
   await secondTab.expectHymn(FIRST_TITLE);
 });
 
-test.describe('on an insecure origin, which has no storage', () => {
-  test('the app reads online and says so', async ({ playwright, launchOptions, server }) => {
-    const args = [...launchOptions.args, '--host-resolver-rules=MAP hymns.test 127.0.0.1'];
-    const browser = await playwright.chromium.launch({ ...launchOptions, args });
-    const app = new AppDriver(await browser.newPage());
-    await app.page.goto(server.url.replace('localhost', 'hymns.test'));
-    await expect(app.getText(/This browser is not saving hymns/)).toBeVisible();
-    await app.getText(FIRST_TITLE).click();
-    await app.expectHymn(FIRST_TITLE);
-    await browser.close();
-  });
+test('without storage, as on plain HTTP, the app reads online and says so', async ({
+  playwright,
+  launchOptions,
+  server,
+}) => {
+  const args = [...launchOptions.args, '--host-resolver-rules=MAP hymns.test 127.0.0.1'];
+  const browser = await playwright.chromium.launch({ ...launchOptions, args });
+  const app = new AppDriver(await browser.newPage());
+  await app.page.goto(server.url.replace('localhost', 'hymns.test'));
+  await expect(app.getText(/This browser is not saving hymns/)).toBeVisible();
+  await app.getText(FIRST_TITLE).click();
+  await app.expectHymn(FIRST_TITLE);
+  await browser.close();
 });
