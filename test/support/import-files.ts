@@ -6,7 +6,7 @@ import { readFiles } from '@/server/import/read-files';
 import type { ImportSettings, InputFile, SourceFile, SourceHymn } from '@/server/import/types';
 
 type Content = string | Buffer;
-type Row = (string | number)[];
+type Row = (string | number | { error: string })[];
 
 const WORD_NAMESPACE = 'xmlns:w="http://schemas.openxmlformats.org/wordprocessingml/2006/main"';
 const RELATIONSHIPS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
@@ -72,6 +72,7 @@ export function createDocx(paragraphs: string[], otherParts: Record<string, stri
 function formatSheetRow(row: Row, rowIndex: number): string {
   const cells = row.map((value, columnIndex) => {
     const address = `${String.fromCharCode(65 + columnIndex)}${rowIndex + 1}`;
+    if (typeof value === 'object') return `<c r="${address}" t="e"><v>${value.error}</v></c>`;
     return typeof value === 'number'
       ? `<c r="${address}"><v>${value}</v></c>`
       : `<c r="${address}" t="inlineStr"><is><t>${escapeXml(value)}</t></is></c>`;

@@ -120,14 +120,15 @@ export async function readDocxLines(archive: Archive, document: Buffer): Promise
   const gaps = paragraphs.map(({ spaceBefore }, index) =>
     Math.max(spaceBefore, paragraphs[index - 1]?.spaceAfter ?? 0)
   );
-  const usualGap = Float64Array.from(gaps).sort()[Math.floor(gaps.length / 2)] ?? 0;
+  // Even with stanzas of two lines, over a third of the gaps lie inside a stanza.
+  const lineGap = Float64Array.from(gaps).sort()[Math.floor(gaps.length / 3)] ?? 0;
   const filledLineCounts = paragraphs.map(({ lines }) => lines.filter(Boolean).length);
   const hasParagraphPerStanza =
     filledLineCounts.filter((count) => count > 1).length * 4 >
     filledLineCounts.filter((count) => count === 1).length;
 
   return paragraphs.flatMap(({ lines, emphasis }, index) => {
-    const hasGap = hasParagraphPerStanza || (gaps[index] ?? 0) > usualGap;
+    const hasGap = hasParagraphPerStanza || (gaps[index] ?? 0) > lineGap;
     return (hasGap ? ['', ...lines] : lines).map((text) => (text ? { text, emphasis } : { text }));
   });
 }

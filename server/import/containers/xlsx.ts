@@ -17,6 +17,7 @@ const MAX_GRID_CELL_COUNT = 10_000_000;
 const MAX_FORMATTED_ROW_COUNT = 4_000_000;
 const MAX_SHEET_COUNT = 100;
 const WORKBOOK_PART = /^xl\/(?:_rels\/|worksheets\/)?(?!calcChain)[^/]+\.(?:xml|rels)$/;
+const ERROR_CELL_TYPE = /(<(?:\w{1,20}:)?c\s(?:[^<>]*\s)?t=["'])e(?=["'])/g;
 
 interface Sheet {
   name: string;
@@ -60,6 +61,12 @@ async function assertGridSize(parts: Buffer[]): Promise<void> {
   assertPartCount(grid.sheetCount * grid.rowCount * grid.columnCount, MAX_GRID_CELL_COUNT);
 }
 
+/** The library reads an error such as #N/A as an empty cell, so such cells are retyped as text. */
+function convertErrorCells(part: Buffer): Buffer {
+  // Latin-1 maps bytes to characters one to one, so the UTF-8 text passes through unchanged.
+  return Buffer.from(part.toString('latin1').replace(ERROR_CELL_TYPE, '$1str'), 'latin1');
+}
+
 function formatCell(value: unknown): string {
   return value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '');
 }
@@ -69,7 +76,7 @@ export function readSheets(archive: Archive): Promise<Sheet[]> {
   return runParser('Excel', async () => {
     const parts: Record<string, Buffer> = {};
     for (const [path, unpack] of archive) {
-      if (WORKBOOK_PART.test(path)) parts[path] = await unpack();
+      if (WORKBOOK_PART.test(path)) parts[path] = convertErrorCells(await unpack());
     }
     await assertGridSize(Object.values(parts));
 

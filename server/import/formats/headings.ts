@@ -4,6 +4,7 @@ import type { NumberedLine } from './numbered-lines';
 const BEAM_WIDTH = 8;
 const USUAL_MAX_VERSE_COUNT = 10;
 const UNFINISHED_SENTENCE = /[,;，；،]$/;
+const TRAILING_PAGE_NUMBER = /\s\s\d{1,4}$/;
 
 /** How unusual each observation is in a hymnbook. Only the relative sizes matter. */
 const COSTS = {
@@ -17,6 +18,7 @@ const COSTS = {
   unfinishedTitle: 1,
   hymnWithoutLyrics: 3,
   contentsEntry: 0.5,
+  firstContentsEntry: 3,
   lastContentsEntry: 4,
   numberedFrontMatter: 6,
   sungNumber: 0.5,
@@ -26,6 +28,8 @@ const COSTS = {
   implausibleVerseNumber: 8,
   highVerseNumber: 1,
   oneLineVerse: 1,
+  titleLikeVerse: 2.5,
+  titleLikeFirstVerseNumber: 5,
   markedVerse: 10,
 };
 
@@ -38,6 +42,7 @@ interface Reading {
   verseNumber: number;
   verseStyle: string | null;
   hasVerseOne: boolean;
+  hasTitleLikeVerse: boolean;
   hasLyrics: boolean;
 }
 
@@ -70,7 +75,8 @@ function readAsHeading(reading: Reading, line: NumberedLine): Reading {
       if (line.style === verseStyle) cost += COSTS.headingInVerseStyle;
     }
   }
-  if (!line.followsGap && !line.isMarked) cost += COSTS.headingWithoutGap;
+  const isGapExpected = !line.isMarked && (heading?.followsGap ?? true);
+  if (isGapExpected && !line.followsGap) cost += COSTS.headingWithoutGap;
   if (isUnfinishedSentence(line.text)) cost += COSTS.unfinishedTitle;
   return {
     cost,
@@ -78,6 +84,7 @@ function readAsHeading(reading: Reading, line: NumberedLine): Reading {
     previous: reading,
     verseNumber: 0,
     hasVerseOne: false,
+    hasTitleLikeVerse: false,
     verseStyle,
     hasLyrics: line.hasBody,
   };
@@ -91,14 +98,25 @@ function getVerseNumberCost({ verseNumber, hasLyrics }: Reading, line: NumberedL
   return isImplausible ? COSTS.implausibleVerseNumber : COSTS.irregularVerseNumber;
 }
 
-function getFrontMatterCost({ hasBody, followsGap }: NumberedLine): number {
-  if (!hasBody) return COSTS.contentsEntry;
+function getFrontMatterCost(reading: Reading, { text, hasBody, followsGap }: NumberedLine): number {
+  if (TRAILING_PAGE_NUMBER.test(text)) return COSTS.contentsEntry;
+  const isFirstLine = reading.cost === 0;
+  if (!hasBody) return isFirstLine ? COSTS.firstContentsEntry : COSTS.contentsEntry;
   return followsGap ? COSTS.numberedFrontMatter : COSTS.lastContentsEntry;
+}
+
+/** Counted once a hymn, since every verse may open with the same "Holy, Holy, Holy". */
+function getTitleLikeCost(reading: Reading, line: NumberedLine): number {
+  const { heading, hasTitleLikeVerse, hasLyrics } = reading;
+  const resemblesHeading = line.isTitleLike && heading?.isTitleLike && line.style === heading.style;
+  if (!resemblesHeading || hasTitleLikeVerse) return 0;
+  const startsVerseNumbers = hasLyrics && reading.verseStyle === null && reading.previous?.heading;
+  return startsVerseNumbers ? COSTS.titleLikeFirstVerseNumber : COSTS.titleLikeVerse;
 }
 
 function readAsText(reading: Reading, line: NumberedLine): Reading {
   if (!reading.heading) {
-    return { ...reading, cost: reading.cost + getFrontMatterCost(line) };
+    return { ...reading, cost: reading.cost + getFrontMatterCost(reading, line) };
   }
   const numberCost = getVerseNumberCost(reading, line);
   const isSung = numberCost > 0 && line.isUnpunctuated && !line.followsGap;
@@ -106,7 +124,7 @@ function readAsText(reading: Reading, line: NumberedLine): Reading {
     return { ...reading, cost: reading.cost + COSTS.sungNumber, hasLyrics: true };
   }
 
-  let cost = reading.cost + numberCost;
+  let cost = reading.cost + numberCost + getTitleLikeCost(reading, line);
   if (line.isMarked) cost += COSTS.markedVerse;
   const hasVerseOne = reading.hasVerseOne || line.number === 1;
   // Otherwise a whole book without verse numbers could pass for the verses of its first hymn.
@@ -118,7 +136,8 @@ function readAsText(reading: Reading, line: NumberedLine): Reading {
   if (hasUnexpectedStyle) cost += COSTS.changedStyle;
   const hasLyrics = reading.hasLyrics || line.hasBody || line.text !== '';
   const verse = { verseNumber: line.number, verseStyle: line.style };
-  return { ...reading, ...verse, cost, hasVerseOne, hasLyrics };
+  const hasTitleLikeVerse = reading.hasTitleLikeVerse || line.isTitleLike;
+  return { ...reading, ...verse, cost, hasVerseOne, hasTitleLikeVerse, hasLyrics };
 }
 
 /** Returns the cheapest readings. Of two in the same state, the costlier can never win. */
@@ -136,12 +155,34 @@ function pruneReadings(readings: Reading[]): Reading[] {
   return kept;
 }
 
+/** Tells whether the numbers only count from 1 again and again, as unnumbered hymns' verses do. */
+function hasOnlyVerseNumbers(numberedLines: NumberedLine[]): boolean {
+  let restartCount = 0;
+  let irregularCount = 0;
+  numberedLines.forEach((line, index) => {
+    const previous = numberedLines[index - 1] ?? { ...line, number: 0 };
+    const isVerseLike =
+      line.style === previous.style &&
+      line.number <= USUAL_MAX_VERSE_COUNT &&
+      !line.isMarked &&
+      !line.isTitleLike;
+    const isRestart = line.number === 1 && previous.number > 1 && previous.hasBody;
+    if (isVerseLike && isRestart) restartCount += 1;
+    else if (!isVerseLike || line.number !== previous.number + 1) irregularCount += 1;
+  });
+  // In a numbered book, nearly every hymn's heading is irregular as a verse number.
+  return restartCount > irregularCount * 3;
+}
+
 /**
  * Returns the numbered lines that are hymns' headings. One line cannot tell: "4" after hymn 3's
  * third verse is a heading only if "1" comes next. So a beam search finds the reading of the whole
  * document in which hymn numbers and verse numbers both count up most regularly.
  */
-export async function selectHeadings(numberedLines: NumberedLine[]): Promise<NumberedLine[]> {
+export async function selectHeadings(
+  numberedLines: NumberedLine[]
+): Promise<{ headings: NumberedLine[]; cost: number }> {
+  if (hasOnlyVerseNumbers(numberedLines)) return { headings: [], cost: 0 };
   let readings: Reading[] = [
     {
       cost: 0,
@@ -149,6 +190,7 @@ export async function selectHeadings(numberedLines: NumberedLine[]): Promise<Num
       previous: null,
       verseNumber: 0,
       hasVerseOne: false,
+      hasTitleLikeVerse: false,
       verseStyle: null,
       hasLyrics: false,
     },
@@ -163,6 +205,7 @@ export async function selectHeadings(numberedLines: NumberedLine[]): Promise<Num
   const headings: NumberedLine[] = [];
   let reading =
     readings.sort((left, right) => getClosingCost(left) - getClosingCost(right))[0] ?? null;
+  const cost = reading ? getClosingCost(reading) : 0;
   for (; reading?.heading; reading = reading.previous) headings.push(reading.heading);
-  return headings.reverse();
+  return { headings: headings.reverse(), cost };
 }

@@ -13,12 +13,15 @@ const HYMN_WORDS = new Set(
 const PAGE_WORD = /^(?:p|page|seite|p[aá]gina)$/;
 
 const PREFIX = String.raw`(?:(?<word>[#№]|[\p{L}°]{1,15})\.?(?: no\.?| number| #)?\s{0,3})?`;
-const NUMBER = String.raw`(?<bracket>[([])?(?<digits>\p{Nd}{1,6})(?<suffix>[a-z](?![\p{L}'’]))?`;
+const BRACKET = String.raw`(?<bracket>[([]|[-–—] ?(?=\p{Nd}{1,6} ?[-–—]$))?`;
+const NUMBER = String.raw`(?<digits>\p{Nd}{1,6})(?<suffix>[a-z](?![\p{L}'’]))?`;
 /** Punctuation that no digit follows, which excludes "3:16", "8.6.8.6" and "10,000". */
 const SEPARATOR = String.raw`(?:\s{0,3}(?<separator>[-–—.:)\]．、首장]{1,2})(?!\p{Nd})|(?=\s|$))`;
-const NUMBERED_LINE = new RegExp(`^${PREFIX}${NUMBER}${SEPARATOR}`, 'iu');
+const NUMBERED_LINE = new RegExp(`^${PREFIX}${BRACKET}${NUMBER}${SEPARATOR}`, 'iu');
 /** A line of a table of contents or an index: leader dots or a tab, then a number. */
 const INDEX_ENTRY = /(?:\.\.\.|\. \. \.|…|\p{L}\p{P}?\t)[ \t]{0,3}\d{1,5}$/u;
+/** A title leaves only short inner words, such as "of" and "the", in lower case. */
+const SENTENCE_FEATURE = /^\P{Lu}|\s\p{Ll}{4}|\s\p{Ll}\S{0,9}$|[,;:.]$/u;
 
 /** A line that opens with a number, so either a hymn's heading or a verse. */
 export interface NumberedLine {
@@ -34,6 +37,8 @@ export interface NumberedLine {
   style: string;
   /** True if a word such as "Hymn" or a heading style marks the line as a heading. */
   isMarked: boolean;
+  /** True if `text` is capitalized as a title is, unlike the lines below it. */
+  isTitleLike: boolean;
   /** True if the number may be a sung word, as in "40 days and 40 nights". */
   isUnpunctuated: boolean;
   followsGap: boolean;
@@ -44,6 +49,10 @@ export interface NumberedLine {
 
 export function isIndexEntry(text: string): boolean {
   return INDEX_ENTRY.test(text.slice(-20));
+}
+
+export function hasTitleCase(text: string): boolean {
+  return text !== '' && !SENTENCE_FEATURE.test(text);
 }
 
 function parseNumberedLine(lines: DocumentLine[], lineIndex: number): NumberedLine | null {
@@ -57,6 +66,7 @@ function parseNumberedLine(lines: DocumentLine[], lineIndex: number): NumberedLi
   if (match[0] === '0') return null;
 
   const text = line.slice(match[0].length).trim();
+  const nextLines = lines.slice(lineIndex + 1, lineIndex + 4).filter((next) => next.text);
   return {
     lineIndex,
     number: parseNumeral(digits),
@@ -65,6 +75,7 @@ function parseNumberedLine(lines: DocumentLine[], lineIndex: number): NumberedLi
     word,
     style: [emphasis, word, bracket, separator, text !== ''].join(' '),
     isMarked: emphasis === 'heading' || HYMN_WORDS.has(word),
+    isTitleLike: hasTitleCase(text) && nextLines.some((next) => !hasTitleCase(next.text)),
     isUnpunctuated: !separator && text !== '',
     followsGap: !lines[lineIndex - 1]?.text,
     precedesGap: !lines[lineIndex + 1]?.text,

@@ -1,8 +1,10 @@
 import { splitLines } from '@/server/import/containers/text';
 import { formatSections, getSectionLabel, parseLabelLine, splitSections } from './sections';
 
-/** Text that a spreadsheet would run as a formula, after any apostrophes. */
-const FORMULA = /^'*[-=+@＝＋－＠]/;
+/** Text that a spreadsheet would read as a formula or an error, after any apostrophes. */
+const FORMULA = /^'*[-=+@#＝＋－＠]/;
+/** A failed formula. XLSX stores the English name; a CSV file has the user's language. */
+const ERROR_VALUE = /^(?:#[¡¿]?[\p{Lu}/0_]{3,15}[!?]|#N\/[AD]|#NV|#GETTING_DATA|Err:\d{3})$/u;
 const LIST_ITEM = /(?:\\.|[^;\\]){1,1000}/g;
 /** A section tag of a projection program, such as "[1]", "[V2]" or "[C]". */
 const SECTION_TAG = /^\[([a-z]|[a-z]?\d{1,2})\]$/i;
@@ -16,6 +18,10 @@ export function escapeFormula(text: string): string {
 
 export function unescapeFormula(cell: string): string {
   return cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
+}
+
+export function isErrorValue(cell: string): boolean {
+  return ERROR_VALUE.test(cell);
 }
 
 export function formatExportedList(items: string[]): string {

@@ -4,6 +4,11 @@ import { parseLabelLine } from './sections';
 
 const MAX_HEADER_LENGTH = 60;
 const MAX_HEADER_ROW_INDEX = 30;
+const HYMN_WORDS = ['hymn', 'song', 'lied', 'himno', 'canto', 'hino', 'cantique', 'chant'];
+/** The redundant part of "Hymn No.", "Liedtitel" or "Número de himno", without spaces. */
+const HYMN_QUALIFIER = new RegExp(
+  `^(?:hymn|song|lied)(?!book|al$|erbuch)|(?:del?|do|du)(?:${HYMN_WORDS.join('|')})$`
+);
 
 /** The header of each column in an exported table. */
 export const COLUMN_HEADERS: Record<ImportField, string> = {
@@ -30,23 +35,25 @@ const HEADER_SYNONYMS: Partial<Record<ImportField, string>> = {
   number: 'no, nr, num, nummer, numero, numer, nomor, namba, n, номер, 번호, 编号, 編號, #',
   title: 'name, titel, titulo, titre, titolo, tytuł, judul, nombre, название, 제목, 标题, 標題',
   lyrics:
-    'lyric, text, words, verses, body, content, liedtext, letra, paroles, testo, texto, tekst, lirik, текст, 가사, 歌词, 歌詞',
+    'lyric, text, words, verses, body, content, letra, paroles, testo, texto, tekst, lirik, текст, 가사, 歌词, 歌詞',
   categories:
     'category, occasion, occasions, theme, themes, topic, topics, tags, subject, season, kategorie, thema, categoria, categorias, categorie, tema',
-  author: 'authors, writer, lyricist, words by, written by, autor, auteur, автор',
+  author:
+    'authors, writer, lyricist, words by, written by, autor, verfasser, dichter, auteur, автор',
   tune: 'tune name, melody, melodie, melodia',
   meter: 'metre',
   audioUrl: 'audio, audio link, mp3',
   youtubeUrl: 'youtube, youtube link, video, video link, video url',
   language: 'lang, sprache, idioma, langue',
-  songbook: 'book, hymnal, hymnbook, abbr, abbreviation',
+  songbook:
+    'book, hymnal, hymnbook, liederbuch, gesangbuch, himnario, hinario, recueil, abbr, abbreviation',
 };
 
 /** "Hymn No.", "hymn_no" and "No" have one key. */
 export function getHeaderKey(header: string): string {
   if (header.length > MAX_HEADER_LENGTH) return '';
   const key = foldText(header.replace(/\([^()]*\)/, '').replace('№', 'no')).replaceAll(' ', '');
-  const shortKey = key.replace(/^(?:hymn|song)(?!book|al$)/, '');
+  const shortKey = key.replace(HYMN_QUALIFIER, '');
   return shortKey || (header.includes('#') ? '#' : key);
 }
 
@@ -57,15 +64,20 @@ const KEYS_BY_FIELD = new Map(
   ])
 );
 
-/** Returns the section that a header such as "Verse 2" or "chorus_1" names, or null. */
+/** Returns the section that a header such as "Verse 2", "2. Strophe" or "chorus_1" names, or null. */
 export function parseStanzaHeader(header: string) {
-  return parseLabelLine(header.replaceAll('_', ' ').replace(/^v(?=\d)/i, 'Verse '));
+  const label = header.replaceAll('_', ' ').replace(/^(\d{1,2})[.ªº]{1,2} ?(.+)/, '$2 $1');
+  return parseLabelLine(label.replace(/^v(?=\d)/i, 'Verse '));
 }
 
 function mapHeaders(headers: string[]): ColumnMapping {
   const headerKeys = headers.map(getHeaderKey);
-  const mapping: ColumnMapping = headers.map((header) => parseStanzaHeader(header) && 'lyrics');
+  const stanzas = headers.map(parseStanzaHeader);
+  const hasVerseColumns = stanzas.filter((stanza) => stanza?.label === null).length > 1;
+  const mapping: ColumnMapping = stanzas.map((stanza) => stanza && 'lyrics');
   for (const [field, keys] of KEYS_BY_FIELD) {
+    // Beside a column for each verse, "Words" or "Text" usually names the author.
+    if (field === 'lyrics' && hasVerseColumns) continue;
     const presentKeys = keys.filter((key) => headerKeys.includes(key));
     for (const key of field === 'categories' ? presentKeys : presentKeys.slice(0, 1)) {
       mapping[headerKeys.indexOf(key)] = field;
@@ -100,7 +112,7 @@ export function findHeaderIndex(rows: string[][]): number {
 export function detectMapping(headers: string[], firstRow: string[] = []): ColumnMapping {
   const mapping = mapHeaders(headers);
   // A column named "Hymn" holds either numbers or titles.
-  const index = headers.findIndex((header) => ['hymn', 'song'].includes(getHeaderKey(header)));
+  const index = headers.findIndex((header) => HYMN_WORDS.includes(getHeaderKey(header)));
   const field = isNumeric(firstRow[index]) ? 'number' : 'title';
   if (index >= 0 && !mapping.includes(field)) mapping[index] = field;
   return mapping;

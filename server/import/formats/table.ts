@@ -5,6 +5,7 @@ import { createExcerpt, createMessage } from '@/server/import/messages';
 import type { FileContent, ImportSettings, SourceHymn } from '@/server/import/types';
 import { listCategories } from './song-metadata';
 import {
+  isErrorValue,
   parseExportedList,
   parseTypedList,
   parseTypedLyrics,
@@ -14,8 +15,8 @@ import { detectMapping, findHeaderIndex, getHeaderKey, parseStanzaHeader } from 
 
 const SAMPLE_COUNT = 3;
 const SAMPLED_ROW_COUNT = 100;
-/** What databases and spreadsheets write for a missing value. */
-const NULL_CELLS = ['NULL', '\\N', '#N/A'];
+/** What databases write for a missing value. */
+const NULL_CELLS = ['NULL', '\\N'];
 
 export interface TableSettings extends Pick<ImportSettings, 'columnNames'> {
   /** The admin's choice, which replaces the detected mapping. */
@@ -35,6 +36,25 @@ function selectMapping(
   return detectMapping(headers, rows[0]).map((field, index) => {
     const isOverridden = columnNames.some(([namedField]) => namedField === field);
     return namedFields[index] ?? (isOverridden ? null : field);
+  });
+}
+
+/** An error in the number column is left to become `invalid_number`, which renumbering solves. */
+function findCellProblem(row: string[], mapping: ColumnMapping) {
+  for (const [index, field] of mapping.entries()) {
+    const value = row[index] ?? '';
+    if (field && field !== 'number' && isErrorValue(value)) {
+      return createMessage('invalid_field', { field, value });
+    }
+  }
+  return undefined;
+}
+
+/** Names each filled column that no field takes, since it may hold numbers or further verses. */
+function listUnmappedColumns(headers: string[], rows: string[][], mapping: ColumnMapping) {
+  return headers.flatMap((header, index) => {
+    const cell = mapping[index] ? undefined : rows.find((row) => row[index])?.[index];
+    return cell ? createMessage('text_left_out', { text: `${header}: ${cell}` }) : [];
   });
 }
 
@@ -68,6 +88,7 @@ function createRowReader(headers: string[], mapping: ColumnMapping) {
       categories: listCategories(
         categories.flatMap(isExported ? parseExportedList : parseTypedList)
       ),
+      problem: findCellProblem(row, mapping),
     };
   };
 }
@@ -102,5 +123,6 @@ export async function readTable(
   if (!mapping.includes('lyrics')) {
     return { hymns: [], table, problem: createMessage('missing_lyrics_column') };
   }
-  return { hymns: await mapInSlices(rows, createRowReader(headers, mapping)), table };
+  const notes = settings.mapping ? [] : listUnmappedColumns(headers, rows, mapping);
+  return { hymns: await mapInSlices(rows, createRowReader(headers, mapping)), table, notes };
 }
