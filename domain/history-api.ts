@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { saveHymnResponseSchema, writeResponseSchema } from './admin-api';
+import { saveHymnResponseSchema } from './admin-api';
 import { filtersSchema } from './filters';
 import { hymnSchema } from './hymn';
 import { boardSchema } from './setlist';
 import { idSchema, reportAs } from './text';
 
-export const publicationKindSchema = z.enum([
+const publicationKindSchema = z.enum([
   'create',
   'edit',
   'delete',
@@ -30,7 +30,7 @@ const hymnLabelSchema = z.object({
 });
 
 /** One write, which raised the library version to `version`. */
-export const publicationSchema = z.object({
+const publicationSchema = z.object({
   version: z.int(),
   publishedAt: z.int(),
   /** Null for a write from the command line. */
@@ -94,7 +94,6 @@ export const restoreResponseSchema = saveHymnResponseSchema.extend({
  * the admin confirmed; if the songbook's differs, the answer is 409 `stale_state`.
  */
 export const retireRequestSchema = z.object({ hymnCount: z.int32(reportAs('invalid_value')) });
-export const retireResponseSchema = writeResponseSchema.extend({ deletedCount: z.int() });
 
 export type PublicationKind = z.infer<typeof publicationKindSchema>;
 export type Publication = z.infer<typeof publicationSchema>;

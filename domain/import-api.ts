@@ -5,7 +5,7 @@ import { createOptionalTextSchema, idSchema, reportAs } from './text';
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 /** The total size of the files of one import, before any is unpacked. */
-export const MAX_UPLOAD_BYTES = 32 * BYTES_PER_MEGABYTE;
+export const MAX_UPLOAD_BYTES = 16 * BYTES_PER_MEGABYTE;
 /** The number of files of one import, including those in archives. */
 export const MAX_IMPORT_FILE_COUNT = 20_000;
 

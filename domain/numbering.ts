@@ -7,7 +7,7 @@ export interface NumberedHymn {
 }
 
 /** The old and new numbers of the hymns that a move changes. Both are empty if it changes none. */
-export interface MovePlan {
+interface MovePlan {
   before: NumberMap;
   after: NumberMap;
 }

@@ -2,8 +2,10 @@ import { MAX_LYRICS_LENGTH } from '@/domain/hymn';
 import { BYTES_PER_MEGABYTE, MAX_IMPORT_FILE_COUNT, MAX_UPLOAD_BYTES } from '@/domain/import-api';
 import { FileError } from './messages';
 
-export const MAX_UNPACKED_BYTES = 64 * BYTES_PER_MEGABYTE;
-export const MAX_HYMN_COUNT = 30_000;
+export const MAX_UNPACKED_BYTES = 40 * BYTES_PER_MEGABYTE;
+/** Of one text file, of one workbook's XML, and of all the lyrics of an import. */
+export const MAX_TEXT_BYTES = 12 * BYTES_PER_MEGABYTE;
+export const MAX_HYMN_COUNT = 16_000;
 export const MAX_ROW_COUNT = 100_000;
 export const MAX_COLUMN_COUNT = 200;
 export const MAX_ARCHIVE_DEPTH = 3;
@@ -35,12 +37,20 @@ function createItemCounter(code: 'too_many_files' | 'too_many_hymns', limit: num
 
 /** Returns the counters of one import. */
 export function createImportLimits() {
+  const addChosenBytes = createByteCounter(MAX_UPLOAD_BYTES);
+  const addUnpackedBytes = createByteCounter(MAX_UNPACKED_BYTES);
+  const addFiles = createItemCounter('too_many_files', MAX_IMPORT_FILE_COUNT);
   return {
-    addInputBytes: createByteCounter(MAX_UPLOAD_BYTES),
-    addUnpackedBytes: createByteCounter(MAX_UNPACKED_BYTES),
+    /** The files in a directory count as those in an archive do. */
+    addInputFile(byteCount: number, isNested: boolean): void {
+      addFiles(1);
+      if (isNested) addUnpackedBytes(byteCount);
+      else addChosenBytes(byteCount);
+    },
+    addUnpackedBytes,
     /** Repeated verses and a workbook's shared strings make text longer than its file. */
-    addLyricsBytes: createByteCounter(MAX_UPLOAD_BYTES),
-    addFiles: createItemCounter('too_many_files', MAX_IMPORT_FILE_COUNT),
+    addLyricsBytes: createByteCounter(MAX_TEXT_BYTES),
+    addFiles,
     addHymns: createItemCounter('too_many_hymns', MAX_HYMN_COUNT),
   };
 }
@@ -52,7 +62,7 @@ export function assertPartCount(count: number, limit: number): void {
   if (count > limit) throw new FileError('too_many_parts', { limit });
 }
 
-export function assertTextSize(size: number, maxBytes = MAX_UPLOAD_BYTES): void {
+export function assertTextSize(size: number, maxBytes = MAX_TEXT_BYTES): void {
   if (size > maxBytes) throw new FileError('too_large', { limit: maxBytes / BYTES_PER_MEGABYTE });
 }
 

@@ -93,7 +93,7 @@ async function readFile(context: ReadContext, input: InputFile, depth: number): 
   } catch (error) {
     if (!(error instanceof FileError) || error instanceof LimitError) throw error;
     const { problem } = error;
-    // Folders of songs often hold backgrounds and sheet music too.
+    // Directories of songs often hold backgrounds and sheet music too.
     const isLeftOut = input.isNested && problem.code === 'unsupported_file';
     const notes = [createMessage('file_left_out', problem.params)];
     addFile(context, input.name, isLeftOut ? { hymns: [], notes } : { hymns: [], problem });
@@ -108,8 +108,7 @@ export async function readFiles(
   const context: ReadContext = { settings, limits: createImportLimits(), files: [] };
   for (const input of inputs) {
     try {
-      context.limits.addFiles(1);
-      context.limits.addInputBytes(input.bytes.length);
+      context.limits.addInputFile(input.bytes.length, input.isNested);
       await readFile(context, input, 1);
     } catch (error) {
       if (!(error instanceof LimitError)) throw error;

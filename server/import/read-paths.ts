@@ -24,9 +24,9 @@ export async function readPaths(paths: string[]): Promise<InputFile[]> {
         await visitPath(join(path, entry), `${name}/${entry}`, depth + 1);
       }
     } else if (stats.isFile()) {
-      limits.addFiles(1);
-      limits.addInputBytes(stats.size);
-      inputs.push({ name, bytes: await readFile(path), isNested: depth > 0 });
+      const isNested = depth > 0;
+      limits.addInputFile(stats.size, isNested);
+      inputs.push({ name, bytes: await readFile(path), isNested });
     }
   }
 

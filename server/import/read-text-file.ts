@@ -39,7 +39,6 @@ export async function readTextFile(
   { name, bytes }: InputFile,
   settings: TableSettings & { language: string | null }
 ): Promise<FileContent> {
-  assertTextSize(bytes.length);
   const type = getFileType(name);
   const text = decodeText(bytes);
   if (text === null) throw new FileError('unsupported_file', { type: type || 'binary' });

@@ -7,7 +7,7 @@ import { writeFilters } from '@/server/library/filter-writes';
 import { writeHymns } from '@/server/library/hymn-writes';
 import { readMeta } from '@/server/library/meta';
 import { type PublishTransaction, publish } from '@/server/library/publish';
-import { listChangedFields } from './plan/merge-hymn';
+import { type HymnWrite, listChangedFields } from './plan/merge-hymn';
 import { type ImportPlan, planImport } from './plan/plan-import';
 import { describePlan } from './plan/preview';
 import { readFiles } from './read-files';
@@ -16,7 +16,7 @@ import { formatProblems } from './report';
 import type { ImportSettings, InputFile } from './types';
 
 /** Small enough that serializing one statement does not delay other requests. */
-const INSERT_BATCH_SIZE = 1_000;
+const WRITE_BATCH_SIZE = 1_000;
 
 interface PublishRequest {
   /** Null for the command line. */
@@ -38,15 +38,18 @@ async function writePlan(transaction: PublishTransaction, plan: ImportPlan): Pro
     songbooks: [...storedFilters.songbooks, ...newFilters.songbooks],
   });
 
-  const writes = [...plan.writes];
-  const newHymns = writes.flatMap(([{ stored }, hymn]) => (stored ? [] : hymn));
-  const changedHymns = writes.flatMap(([{ stored }, hymn]) =>
-    stored && listChangedFields(stored, hymn).length > 0 ? hymn : []
-  );
+  const movedHymns: HymnWrite[] = [];
+  const otherHymns: HymnWrite[] = [];
+  for (const [{ stored }, hymn] of plan.writes) {
+    const changedFields = stored ? listChangedFields(stored, hymn) : [];
+    const isMoved = changedFields.includes('number') || changedFields.includes('songbook');
+    if (isMoved) movedHymns.push(hymn);
+    else if (!stored || changedFields.length > 0) otherHymns.push(hymn);
+  }
   // First and in one statement, since these may exchange numbers or vacate one for a new hymn.
-  await writeHymns(transaction, changedHymns);
-  for (let offset = 0; offset < newHymns.length; offset += INSERT_BATCH_SIZE) {
-    await writeHymns(transaction, newHymns.slice(offset, offset + INSERT_BATCH_SIZE));
+  await writeHymns(transaction, movedHymns);
+  for (let offset = 0; offset < otherHymns.length; offset += WRITE_BATCH_SIZE) {
+    await writeHymns(transaction, otherHymns.slice(offset, offset + WRITE_BATCH_SIZE));
   }
 }
 

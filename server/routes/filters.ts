@@ -48,7 +48,7 @@ export function createFilterRoutes(pool: Pool) {
       const { meta } = await publish(pool, { kind: 'retire', adminId }, (transaction) =>
         retireSongbook(transaction, id, hymnCount)
       );
-      return context.json({ meta, deletedCount: hymnCount });
+      return context.json({ meta });
     }
   );
 

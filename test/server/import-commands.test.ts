@@ -30,7 +30,7 @@ async function runAdmin(commandLine) {
   return (await promisify(execFile)(process.execPath, commandArguments, { env })).stdout;
 }
 
-test("import reads a folder relative to the user's directory", async () => {
+test("import reads a directory relative to the user's directory", async () => {
   expect(await runAdmin('import songs --songbook SB')).toContain('Published version 1.');
 });
 

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request as sendRequest } from 'node:http';
 import { MAX_FILTER_ENTRIES } from '@/domain/filters';
 import { importPreviewSchema, importResultSchema, MAX_UPLOAD_BYTES } from '@/domain/import-api';
 import { createApp } from '@/server/app';
@@ -25,6 +27,28 @@ describe('POST /imports/preview', () => {
       hymns: [{ ...DAWN, status: 'new', songbookAbbr: 'CM', languageTag: 'es' }],
       newFilters: { songbooks: [{ abbr: 'CM' }], languages: ['Spanish'], categories: ['Sea'] },
     });
+  });
+
+  test('lists every hymn of a book that is sent in several chunks', async () => {
+    const hymns = Array.from({ length: 250 }, (_, index) => ({ ...DAWN, number: index + 1 }));
+    expect(await client.previewFiles(formatSongbookFile(hymns))).toMatchObject({ hymns });
+  });
+
+  test('answers after an earlier upload is cut off', async () => {
+    const stalledUpload = sendRequest(`${fixture.server.url}/imports/preview`, {
+      method: 'POST',
+      headers: {
+        Authorization: `Bearer ${await fixture.server.createAdminToken()}`,
+        'Content-Type': 'multipart/form-data; boundary=part',
+        'Content-Length': 1000,
+        Expect: '100-continue',
+      },
+    });
+    await once(stalledUpload, 'continue');
+    const preview = client.previewFiles(formatSongbookFile([DAWN]));
+    await readVersion();
+    await once(stalledUpload.destroy(), 'error');
+    expect(await preview).toMatchObject({ counts: { new: 1 } });
   });
 
   test('publishes nothing', async () => {

@@ -7,7 +7,7 @@ export function formatSongbookFile(hymns: object[], songbook: object = { abbr: '
 }
 
 /** Calls the import and export routes as the admin's screens do. */
-export async function createImportClient(server: TestServer) {
+export async function createImportClient(server: Pick<TestServer, 'url' | 'createAdminToken'>) {
   const headers = { Authorization: `Bearer ${await server.createAdminToken()}` };
 
   async function uploadFiles(path: string, files: Files, options: object | string) {

@@ -7,7 +7,7 @@ import {
 import { createPool } from '@/server/database/pool';
 import { migrateDatabase } from '@/server/migrate';
 
-export type TestDatabase = Awaited<ReturnType<typeof createEmptyDatabase>>;
+type TestDatabase = Awaited<ReturnType<typeof createEmptyDatabase>>;
 
 /** Creates a throw-away database without tables, on the PostgreSQL server at DATABASE_URL. */
 export async function createEmptyDatabase() {

@@ -1,9 +1,9 @@
 import { legacyHookDecode as decode } from '@exodus/bytes/encoding.js';
 import { chardet } from 'jschardet';
-import { assertPartCount, assertValueLengths } from '@/server/import/limits';
+import { assertPartCount, assertTextSize, assertValueLengths } from '@/server/import/limits';
 import { FileError } from '@/server/import/messages';
 
-export const MAX_LINE_COUNT = 1_000_000;
+export const MAX_LINE_COUNT = 500_000;
 
 /** Covers a whole hymnbook, whose only accent may be on its last page. */
 const DETECTION_SAMPLE_BYTES = 1_000_000;
@@ -47,6 +47,7 @@ export function decodeText(bytes: Buffer): string | null {
     maxBytes: DETECTION_SAMPLE_BYTES,
   });
   if (encoding === null) return null;
+  assertTextSize(bytes.length);
 
   const text = decode(bytes, ENCODINGS[encoding]);
   const isCertain =

@@ -1,5 +1,6 @@
 import { zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
+import { yieldIfDue } from '@/server/import/event-loop';
 import {
   assertPartCount,
   assertTextSize,
@@ -64,7 +65,22 @@ async function assertGridSize(parts: Buffer[]): Promise<void> {
 /** The library reads an error such as #N/A as an empty cell, so such cells are retyped as text. */
 function convertErrorCells(part: Buffer): Buffer {
   // Latin-1 maps bytes to characters one to one, so the UTF-8 text passes through unchanged.
-  return Buffer.from(part.toString('latin1').replace(ERROR_CELL_TYPE, '$1str'), 'latin1');
+  const xml = part.toString('latin1').replace(ERROR_CELL_TYPE, '$1str');
+  return xml.length === part.length ? part : Buffer.from(xml, 'latin1');
+}
+
+async function unpackParts(archive: Archive): Promise<Record<string, Buffer>> {
+  const parts: Record<string, Buffer> = {};
+  let byteCount = 0;
+  for (const [path, unpack] of archive) {
+    if (!WORKBOOK_PART.test(path)) continue;
+    const part = await unpack();
+    byteCount += part.length;
+    // The library holds several copies of the XML, and parses each part without yielding.
+    assertTextSize(byteCount);
+    parts[path] = convertErrorCells(part);
+  }
+  return parts;
 }
 
 function formatCell(value: unknown): string {
@@ -74,14 +90,12 @@ function formatCell(value: unknown): string {
 /** Returns the sheets that are not empty. */
 export function readSheets(archive: Archive): Promise<Sheet[]> {
   return runParser('Excel', async () => {
-    const parts: Record<string, Buffer> = {};
-    for (const [path, unpack] of archive) {
-      if (WORKBOOK_PART.test(path)) parts[path] = convertErrorCells(await unpack());
-    }
+    const parts = await unpackParts(archive);
     await assertGridSize(Object.values(parts));
 
     // The library unpacks without a size limit, so it gets only the parts that have been checked.
     const workbook = await readExcelFile(Buffer.from(zipSync(parts, { level: 0 }).buffer));
+    await yieldIfDue();
     let textLength = 0;
     const formatRow = (values: unknown[]) => {
       const cells = values.slice(0, MAX_COLUMN_COUNT).map(formatCell);

@@ -1,6 +1,12 @@
 import { MAX_IMPORT_FILE_COUNT, MAX_UPLOAD_BYTES } from '@/domain/import-api';
 import { MAX_XML_DEPTH } from '@/server/import/containers/xml';
-import { MAX_ARCHIVE_DEPTH, MAX_HYMN_COUNT, MAX_UNPACKED_BYTES } from '@/server/import/limits';
+import {
+  createImportLimits,
+  MAX_ARCHIVE_DEPTH,
+  MAX_HYMN_COUNT,
+  MAX_TEXT_BYTES,
+  MAX_UNPACKED_BYTES,
+} from '@/server/import/limits';
 import {
   createXlsx,
   createZip,
@@ -48,6 +54,9 @@ test.each([
 
 test.each([
   ['too_large', 'book.txt', () => Buffer.alloc(MAX_UPLOAD_BYTES + 1)],
+  ['too_large', 'book.csv', () => Buffer.alloc(MAX_TEXT_BYTES + 1, 'la,')],
+  ['unsupported_file', 'large.pdf', () => Buffer.alloc(MAX_TEXT_BYTES + 1, '%PDF-1.7')],
+  ['too_large', 'book.xlsx', () => createXlsx({ A: ' '.repeat(MAX_TEXT_BYTES) })],
   ['too_large', 'book.zip', () => createZipDeclaring(MAX_UNPACKED_BYTES + 1)],
   ['damaged_file', 'understated.zip', () => createZipDeclaring(10)],
   ['damaged_file', 'truncated.zip', () => createZip({ 'song.cho': SONG }).subarray(0, 60)],
@@ -80,6 +89,12 @@ test.each([
 ])('an %s XML entity is refused, not expanded', async (_, declarations) => {
   const xml = `<!DOCTYPE song [${declarations}]><song><lyrics>&b;</lyrics></song>`;
   await expect(readSourceHymns('song.xml', xml)).rejects.toThrow('undefined entity');
+});
+
+test("a directory's files count against the unpacked size", () => {
+  const limits = createImportLimits();
+  limits.addInputFile(MAX_UNPACKED_BYTES, true);
+  expect(() => limits.addInputFile(1, true)).toThrow('Import them in smaller parts');
 });
 
 test('an archive is read in number order, without system files', async () => {
