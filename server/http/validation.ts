@@ -5,6 +5,8 @@ import { isErrorCode } from '@/domain/errors';
 import { idSchema, reportAs } from '@/domain/text';
 import { ApiError } from './api-error';
 
+const DISCARD_TIMEOUT_MS = 1_000;
+
 /** A non-negative integer in a path or a query string. */
 export const integerParamSchema = z
   .string(reportAs('required'))
@@ -37,11 +39,18 @@ export function validateParams<Schema extends z.ZodType>(schema: Schema) {
 export const validateIdParam = validateParams(z.object({ id: idSchema }));
 export const validateBaseVersion = validateQuery(z.object({ baseVersion: versionParamSchema }));
 
+/** A client that is still sending when the connection closes sees a reset, not the response. */
+async function discardBody({ body }: Request): Promise<void> {
+  const options = { signal: AbortSignal.timeout(DISCARD_TIMEOUT_MS), preventCancel: true };
+  await Promise.allSettled([body?.pipeTo(new WritableStream(), options)]);
+}
+
 export function limitBody(maxBytes: number) {
   return bodyLimit({
     maxSize: maxBytes,
-    onError: (context) => {
-      // The rest of the body is never read, so the connection cannot carry another request.
+    onError: async (context) => {
+      await discardBody(context.req.raw);
+      // Part of the body may remain unread, so the connection cannot carry another request.
       context.header('Connection', 'close');
       throw new ApiError(413, 'body_too_large', { params: { max: maxBytes } });
     },

@@ -115,6 +115,13 @@ describe('POST /imports/preview', () => {
     });
   });
 
+  test('delivers its 413 to a client that sends a whole oversized upload', async () => {
+    const files = { 'scan.pdf': Buffer.alloc(2 * MAX_UPLOAD_BYTES) };
+    expectError(await client.uploadFiles('/imports/preview', files, {}), 413, {
+      code: 'body_too_large',
+    });
+  });
+
   test('answers 413 from the declared length of an oversized upload', async () => {
     const response = await createApp(fixture.server.services).request('/imports/preview', {
       method: 'POST',

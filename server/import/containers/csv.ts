@@ -11,7 +11,7 @@ import { runParser } from '@/server/import/messages';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 16 * 1024;
-const MAX_CELL_COUNT = 3_000_000;
+const MAX_CELL_COUNT = 1_000_000;
 
 const PARSER_OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],

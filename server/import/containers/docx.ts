@@ -26,9 +26,10 @@ export interface DocumentLine {
   emphasis?: 'heading' | 'bold';
 }
 
-interface Paragraph {
-  lines: string[];
-  emphasis: DocumentLine['emphasis'];
+export const EMPTY_LINE: DocumentLine = { text: '' };
+
+/** Its `text` holds a line break for each soft break. */
+interface Paragraph extends DocumentLine {
   /** In twentieths of a point. */
   spaceBefore: number;
   spaceAfter: number;
@@ -71,6 +72,7 @@ async function createParagraphReader(archive: Archive) {
       Number(spacings.find(({ attributes }) => attributes[name])?.attributes[name]) || 0;
     const [listProperties] = properties.flatMap((owner) => findElements(owner, 'numPr'));
     const text = `${takeListNumber(listProperties)} ${getVisibleText(element)}`;
+    const lines = splitLines(text).map((line) => line.trim());
 
     // A style's id is localized; its name is not.
     const isHeading = HEADING_STYLE.test(getProperty(style, 'name') ?? styleId);
@@ -79,7 +81,8 @@ async function createParagraphReader(archive: Archive) {
     );
     const plainEmphasis = isBold ? 'bold' : undefined;
     return {
-      lines: splitLines(text).map((line) => line.trim()),
+      // A copy, because a substring keeps the whole chunk of XML that it came from in memory.
+      text: Buffer.from(lines.join('\n')).toString(),
       emphasis: isHeading ? 'heading' : plainEmphasis,
       spaceBefore: getSpace('w:before'),
       spaceAfter: getSpace('w:after'),
@@ -96,7 +99,7 @@ async function readParagraphs(archive: Archive, document: Buffer): Promise<Parag
     p(element: XmlElement) {
       const paragraph = readParagraph(element);
       paragraphs.push(paragraph);
-      lineCount += paragraph.lines.length;
+      lineCount += paragraph.text.split('\n').length;
       assertPartCount(lineCount, MAX_LINE_COUNT);
     },
     // Word stores a text box twice: as a choice, and as a fallback for older versions.
@@ -111,6 +114,10 @@ async function readParagraphs(archive: Archive, document: Buffer): Promise<Parag
   return paragraphs;
 }
 
+function splitParagraph({ text, emphasis }: Paragraph): DocumentLine[] {
+  return text.split('\n').map((line) => (line ? { text: line, emphasis } : EMPTY_LINE));
+}
+
 /**
  * Returns the lines of a Word document, with an empty line wherever the page shows a gap. The XML
  * is streamed, since the DOCX libraries hold a DOM of the whole book and drop automatic numbers.
@@ -122,13 +129,13 @@ export async function readDocxLines(archive: Archive, document: Buffer): Promise
   );
   // Even with stanzas of two lines, over a third of the gaps lie inside a stanza.
   const lineGap = Float64Array.from(gaps).sort()[Math.floor(gaps.length / 3)] ?? 0;
-  const filledLineCounts = paragraphs.map(({ lines }) => lines.filter(Boolean).length);
-  const hasParagraphPerStanza =
-    filledLineCounts.filter((count) => count > 1).length * 4 >
-    filledLineCounts.filter((count) => count === 1).length;
+  const filledParagraphs = paragraphs.filter(({ text }) => text.trim());
+  const multilineCount = filledParagraphs.filter(({ text }) => text.trim().includes('\n')).length;
+  const hasParagraphPerStanza = multilineCount * 5 > filledParagraphs.length;
 
-  return paragraphs.flatMap(({ lines, emphasis }, index) => {
+  return paragraphs.flatMap((paragraph, index) => {
+    const lines = splitParagraph(paragraph);
     const hasGap = hasParagraphPerStanza || (gaps[index] ?? 0) > lineGap;
-    return (hasGap ? ['', ...lines] : lines).map((text) => (text ? { text, emphasis } : { text }));
+    return hasGap ? [EMPTY_LINE, ...lines] : lines;
   });
 }

@@ -3,7 +3,7 @@ import { chardet } from 'jschardet';
 import { assertPartCount, assertTextSize, assertValueLengths } from '@/server/import/limits';
 import { FileError } from '@/server/import/messages';
 
-export const MAX_LINE_COUNT = 500_000;
+export const MAX_LINE_COUNT = 400_000;
 
 /** Covers a whole hymnbook, whose only accent may be on its last page. */
 const DETECTION_SAMPLE_BYTES = 1_000_000;

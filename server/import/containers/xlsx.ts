@@ -13,7 +13,7 @@ import { parseXml, type XmlElement } from './xml';
 import type { Archive } from './zip';
 
 export const WORKBOOK_PATH = 'xl/workbook.xml';
-const MAX_GRID_CELL_COUNT = 10_000_000;
+const MAX_GRID_CELL_COUNT = 5_000_000;
 /** An ordinary sheet may hold an empty but formatted row as far down as row 1,048,576. */
 const MAX_FORMATTED_ROW_COUNT = 4_000_000;
 const MAX_SHEET_COUNT = 100;

@@ -27,15 +27,21 @@ export function parseXml(bytes: Buffer, consumers?: ElementConsumers): Promise<X
     assertPartCount(nodeCount, MAX_NODE_COUNT);
   }
 
+  function getOpenChildren(): XmlElement['children'] {
+    return (openElements.at(-1)?.element ?? document).children;
+  }
+
   function appendChild(child: XmlElement | string): void {
-    // Whitespace between consumed elements must not accumulate as separate nodes.
-    const { children } = openElements.at(-1)?.element ?? document;
-    if (typeof child === 'string' && typeof children.at(-1) === 'string') {
-      children[children.length - 1] += child;
-    } else {
-      countNode();
-      children.push(child);
-    }
+    countNode();
+    getOpenChildren().push(child);
+  }
+
+  /** The whitespace between consumed elements would otherwise accumulate. */
+  function removeTrailingText(): void {
+    const children = getOpenChildren();
+    if (typeof children.at(-1) !== 'string') return;
+    children.pop();
+    nodeCount -= 1;
   }
 
   const parser = new SaxesParser({ xmlns: false });
@@ -53,6 +59,7 @@ export function parseXml(bytes: Buffer, consumers?: ElementConsumers): Promise<X
     if (consume) {
       consume(element);
       nodeCount = previousNodeCount;
+      removeTrailingText();
     } else {
       appendChild(element);
     }

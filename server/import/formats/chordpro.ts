@@ -124,7 +124,8 @@ export async function readChordPro(text: string, fileName: string): Promise<Sour
     const isNextTitle = directive.name === 'title' && song.hasTitle && song.sections.length > 0;
     if (directive.name === 'new_song' || isNextTitle) {
       song = { metadata: [], sections: [] };
-      assertHymnCount(songs.push(song));
+      // The first element is empty if the file opens with {new_song}.
+      assertHymnCount(songs.push(song) - 1);
     }
     song.hasTitle ||= directive.name === 'title';
     applyDirective(song, directive);

@@ -1,11 +1,10 @@
 import { matchLabel } from '@/domain/stanza-labels';
 import { matchVerseNumber } from '@/domain/stanza-numbers';
-import type { DocumentLine } from '@/server/import/containers/docx';
+import { type DocumentLine, EMPTY_LINE } from '@/server/import/containers/docx';
 
 /** A longer line is a whole stanza. Bytes compare better across scripts than characters do. */
 const MAX_SUNG_LINE_BYTES = 80;
 const MAX_ADJACENT_LINE_FRACTION = 0.05;
-const EMPTY_LINE: DocumentLine = { text: '' };
 
 export function opensStanza({ text }: DocumentLine): boolean {
   return matchVerseNumber(text) !== null || matchLabel(text) !== null;

@@ -1,6 +1,6 @@
 import { matchLabel } from '@/domain/stanza-labels';
 import { matchVerseNumber } from '@/domain/stanza-numbers';
-import type { DocumentLine } from '@/server/import/containers/docx';
+import { type DocumentLine, EMPTY_LINE } from '@/server/import/containers/docx';
 import { mapInSlices } from '@/server/import/event-loop';
 import { assertHymnCount } from '@/server/import/limits';
 import { createMessage } from '@/server/import/messages';
@@ -27,7 +27,7 @@ interface Entry {
 }
 
 export function parseTextLine(line: string): DocumentLine {
-  if (HORIZONTAL_RULE.test(line)) return { text: '' };
+  if (!line || HORIZONTAL_RULE.test(line)) return EMPTY_LINE;
   const text = line.replace(MARKDOWN_HEADING, '');
   return text === line ? { text } : { text, emphasis: 'heading' };
 }
@@ -108,7 +108,7 @@ function takeTitlesAbove(headings: NumberedLine[], lines: DocumentLine[]): void 
   for (const heading of headings.filter(hasTitleAbove)) {
     heading.text = lines[heading.lineIndex - 1]?.text ?? '';
     heading.isMarked = true;
-    lines[heading.lineIndex - 1] = { text: '' };
+    lines[heading.lineIndex - 1] = EMPTY_LINE;
   }
 }
 

@@ -1,4 +1,4 @@
-import type { DocumentLine } from '@/server/import/containers/docx';
+import { type DocumentLine, EMPTY_LINE } from '@/server/import/containers/docx';
 import { selectHeadings } from './headings';
 import { findNumberedLines, type NumberedLine } from './numbered-lines';
 
@@ -26,7 +26,7 @@ function findPageSequence(lines: DocumentLine[], numberedLines: NumberedLine[], 
 async function analyzeLines(allLines: DocumentLine[], pageNumberIndexes = new Set<number>()) {
   const isPageNumber = ({ text }: DocumentLine, index: number) =>
     pageNumberIndexes.has(index) || PAGE_LABEL.test(text);
-  const lines = allLines.map((line, index) => (isPageNumber(line, index) ? { text: '' } : line));
+  const lines = allLines.map((line, index) => (isPageNumber(line, index) ? EMPTY_LINE : line));
   const numberedLines = await findNumberedLines(lines);
   const firstPageNumber = allLines.find(isPageNumber)?.text;
   return { lines, numberedLines, firstPageNumber, ...(await selectHeadings(numberedLines)) };
