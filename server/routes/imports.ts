@@ -66,20 +66,11 @@ export function createImportRoutes(pool: Pool) {
   const enqueue = createRequestQueue();
 
   return new Hono<AdminEnv>()
-    .post(
-      '/imports/preview',
-      limitUploadBody,
-      enqueue,
-      compress(),
-
-      async (context) => {
-        const { files, options } = await readForm(context.req.raw, importOptionsSchema);
-        const body = ReadableStream.from(
-          serializePreview(await previewImport(pool, files, options))
-        );
-        return context.body(body, 200, { 'Content-Type': 'application/json' });
-      }
-    )
+    .post('/imports/preview', limitUploadBody, enqueue, compress(), async (context) => {
+      const { files, options } = await readForm(context.req.raw, importOptionsSchema);
+      const body = ReadableStream.from(serializePreview(await previewImport(pool, files, options)));
+      return context.body(body, 200, { 'Content-Type': 'application/json' });
+    })
     .post('/imports', limitUploadBody, enqueue, async (context) => {
       const { files, options } = await readForm(context.req.raw, confirmImportOptionsSchema);
       const request = { adminId: context.var.admin.id, baseVersion: options.baseVersion };

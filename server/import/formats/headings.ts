@@ -110,6 +110,7 @@ function getTitleLikeCost(reading: Reading, line: NumberedLine): number {
   const { heading, hasTitleLikeVerse, hasLyrics } = reading;
   const resemblesHeading = line.isTitleLike && heading?.isTitleLike && line.style === heading.style;
   if (!resemblesHeading || hasTitleLikeVerse) return 0;
+  // A book's verse numbers hardly begin in the middle of a later hymn.
   const startsVerseNumbers = hasLyrics && reading.verseStyle === null && reading.previous?.heading;
   return startsVerseNumbers ? COSTS.titleLikeFirstVerseNumber : COSTS.titleLikeVerse;
 }

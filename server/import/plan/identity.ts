@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { foldText } from '@/domain/fold';
 import type { Hymn } from '@/domain/hymn';
 import { getFirstLine } from '@/domain/stanzas';
@@ -25,6 +26,11 @@ export const IDENTITY_KEYS = {
   titleAndLyrics: (hymn) => `${getTitleKey(hymn)}\n${foldForIdentity(hymn.lyrics)}`,
   titleAndFirstLine: (hymn) => `${getTitleKey(hymn)}\n${getFirstLineKey(hymn)}`,
 } satisfies Record<string, KeyFunction>;
+
+/** A digest, so that an index by lyrics does not hold a second copy of them all. */
+function hashKey(songbookId: string, key: string): string {
+  return hash('sha256', `${songbookId} ${key}`, 'base64');
+}
 
 /** Pairs candidates with stored hymns, by setting `stored`. Each stored hymn is paired once. */
 export function createMatcher(storedHymns: Hymn[]) {
@@ -57,7 +63,7 @@ export function createMatcher(storedHymns: Hymn[]) {
     const stacksByKey = new Map<string, Hymn[]>();
     for (const hymn of [...unmatchedById.values()].reverse()) {
       if (!songbookIds.has(hymn.songbookId)) continue;
-      const key = `${hymn.songbookId} ${getKey(hymn)}`;
+      const key = hashKey(hymn.songbookId, getKey(hymn));
       const stack = stacksByKey.get(key) ?? [];
       stack.push(hymn);
       stacksByKey.set(key, stack);
@@ -68,7 +74,7 @@ export function createMatcher(storedHymns: Hymn[]) {
     for (const candidate of pending) {
       const { songbook, number, title, fields } = candidate;
       const key = getKey({ number, title, lyrics: fields.lyrics });
-      pairHymns(candidate, stacksByKey.get(`${songbook.id} ${key}`)?.pop());
+      pairHymns(candidate, stacksByKey.get(hashKey(songbook.id, key))?.pop());
       await yieldIfDue();
     }
   }
