@@ -34,7 +34,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-sqlite',
     ['expo-localization', { supportedLocales: ['en', 'es', 'fr', 'de', 'pt'], supportsRTL: false }],
     [

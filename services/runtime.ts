@@ -1,8 +1,10 @@
 import { createHttpClient } from '@/lib/api/http-client';
+import { createObservable } from '@/lib/observable';
 import type { AppServices } from './app-services';
 import { openHymnDatabase } from './database/open-hymn-database';
 import { createMediaPlayer } from './media/media-player';
 import { createPreferences, loadPreferences } from './preferences/preferences';
+import type { SavedSetlist } from './preferences/schemas';
 import { createSyncService } from './sync/sync-service';
 
 /** Opens the device's data and builds the long-lived objects that every screen shares. */
@@ -23,6 +25,8 @@ export async function startRuntime(services: AppServices) {
     preferences,
     httpClient,
     sync: createSyncService({ database, httpClient, preferences, network }),
+    /** The list from the latest link, which the Reader can page through before it is saved. */
+    sharedSetlist: createObservable<SavedSetlist | null>(null),
     media: createMediaPlayer(services.audioEngine),
   };
 }

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/app/Screen';
 import { HymnList } from '@/components/hymns/HymnList';
 import { SyncButton } from '@/components/sync/SyncButton';
-import { SyncProgress } from '@/components/sync/SyncProgress';
 import { useSetJumpDigits } from '@/contexts/JumpContext';
 import { useReadingResumption } from '@/hooks/reader/use-reading-position';
 
@@ -18,7 +17,6 @@ export default function HymnsScreen() {
       actions={<SyncButton />}
     >
       <HymnList />
-      <SyncProgress />
     </Screen>
   );
 }

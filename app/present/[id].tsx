@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@/components/app/Screen';
@@ -6,7 +8,6 @@ import { Presentation } from '@/components/reader/Presentation';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { formatHymnReference } from '@/domain/hymn';
-import { useGoBack } from '@/hooks/app/use-go-back';
 import { useKeyActions } from '@/hooks/app/use-key-actions';
 import { useHiddenSystemBars } from '@/hooks/reader/use-hidden-system-bars';
 import { useReader } from '@/hooks/reader/use-reader';
@@ -16,13 +17,23 @@ import { spacing } from '@/theme/tokens';
 
 export default function PresentScreen() {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   const reader = useReader();
-  const { query, listPosition } = reader;
+  const { params, query, listPosition } = reader;
+  const [isSteppingBack, setIsSteppingBack] = useState(false);
+  const returnToReader = () => router.dismissTo({ pathname: '/hymn/[id]', params });
   const hymn = query.data;
   useScreenWakeLock(true);
   useHiddenSystemBars(true);
-  useKeyActions({ Escape: goBack });
+  useKeyActions({ Escape: returnToReader });
+
+  /** Only a list continues into the adjacent hymn. */
+  function createHymnStep(showHymn: (() => void) | undefined, isBackward: boolean) {
+    if (!listPosition || !showHymn) return undefined;
+    return () => {
+      setIsSteppingBack(isBackward);
+      showHymn();
+    };
+  }
 
   const title = hymn
     ? `${formatHymnReference(hymn.songbookAbbr, hymn.number)} · ${hymn.title}`
@@ -36,13 +47,16 @@ export default function PresentScreen() {
         <AppText role="heading" color="textMuted" numberOfLines={1} style={layout.fill}>
           {title}
         </AppText>
-        <IconButton icon="x" color="textMuted" label={t('common.close')} onPress={goBack} />
+        <IconButton icon="x" color="textMuted" label={t('common.close')} onPress={returnToReader} />
       </View>
       {lyrics ? (
         <Presentation
           key={`${hymn?.id} ${listPosition?.entryIndex}`}
           lyrics={lyrics}
-          reader={reader}
+          sungVerses={listPosition?.entry.verses ?? null}
+          startsAtEnd={isSteppingBack}
+          onPreviousHymn={createHymnStep(reader.showPrevious, true)}
+          onNextHymn={createHymnStep(reader.showNext, false)}
         />
       ) : (
         <MissingHymnState reader={reader} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/components/app/Screen';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -9,6 +9,7 @@ import type { Editor } from '@/hooks/admin/use-editor';
 import { layout } from '@/theme/layout';
 import { AdminScreen } from './AdminScreen';
 import { ConflictDialog } from './ConflictDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { PublishBar } from './PublishBar';
 
 interface EditorScreenProps<Values> extends ScreenProps {
@@ -26,7 +27,8 @@ export function EditorScreen<Values>(props: EditorScreenProps<Values>) {
 
   return (
     <AdminScreen {...screenProps} failure={editor.failure}>
-      <View style={layout.fill}>{children}</View>
+      {/* A successful save closes the editor, which would lose changes made while it was under way. */}
+      <View style={[layout.fill, editor.isPublishing && styles.locked]}>{children}</View>
       <PublishBar
         summary={editor.isRestored ? t('editor.restored') : undefined}
         label={t('common.save')}
@@ -52,16 +54,7 @@ export function EditorScreen<Values>(props: EditorScreenProps<Values>) {
           onClose={() => setIsDeleting(false)}
         />
       )}
-      {leavePrompt && (
-        <ConfirmDialog
-          isDestructive
-          title={t('editor.discardTitle')}
-          message={t('editor.discardDetail')}
-          confirmLabel={t('editor.discard')}
-          onConfirm={leavePrompt.confirm}
-          onClose={leavePrompt.cancel}
-        />
-      )}
+      {leavePrompt && <DiscardDialog prompt={leavePrompt} />}
       {rebasedDraft && (
         <ConflictDialog
           published={describeValues(rebasedDraft.baseValues)}
@@ -75,3 +68,5 @@ export function EditorScreen<Values>(props: EditorScreenProps<Values>) {
     </AdminScreen>
   );
 }
+
+const styles = StyleSheet.create({ locked: { pointerEvents: 'none' } });

@@ -14,7 +14,7 @@ interface EntrySelectProps extends FieldProps {
 
 /** Picks one songbook, language or category. */
 export function EntrySelect({ entries, value, emptyLabel, onChange, ...props }: EntrySelectProps) {
-  const options = entries.map(({ id, name, abbr }) => ({ id, label: name, detail: abbr }));
+  const options = entries.map(({ id, name, abbr }) => ({ id, label: name, abbr }));
   return (
     <SelectField
       {...props}

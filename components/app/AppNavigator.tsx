@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { JumpSheetHost } from '@/components/jump/JumpSheetHost';
 import { MiniPlayerHost } from '@/components/media/MiniPlayerHost';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useKeyedHistoryEntry } from '@/hooks/app/use-keyed-history-entry';
 import { useWindowAppearance } from '@/hooks/app/use-window-appearance';
 import { useBackgroundSync } from '@/hooks/library/use-background-sync';
 import { SplitStackLayout } from './SplitStackLayout';
@@ -15,6 +16,7 @@ export function AppNavigator() {
   const isMotionReduced = useReducedMotion();
   useWindowAppearance();
   useBackgroundSync();
+  useKeyedHistoryEntry();
   return (
     <>
       <StatusBar style="light" />

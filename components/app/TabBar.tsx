@@ -21,6 +21,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { bottom, sidePadding } = usePaneInsets();
+
+  function selectTab(routeName: string) {
+    const target = state.routes.find((route) => route.name === routeName)?.key;
+    // A second press of the selected tab scrolls its list to the top.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View style={[styles.bar, sidePadding, { paddingBottom: bottom }]}>
       <AudioDock />
@@ -34,7 +42,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               role="tab"
               label={t(labelKey)}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(routeName)}
+              onPress={() => selectTab(routeName)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <Icon name={icon} color={color} size={22} />

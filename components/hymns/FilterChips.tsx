@@ -37,7 +37,8 @@ export function FilterChips(props: FilterChipsProps) {
             testID={`filter-${kind}`}
             label={entry?.name ?? kindName}
             aria-label={entry ? `${kindName}: ${entry.name}` : kindName}
-            isOn={entry !== undefined}
+            // A sync can delete the selected entry, and the chip must still show that it filters.
+            isOn={props.selection[SELECTION_KEYS[kind]] !== null}
             trailingIcon="chevron-down"
             onPress={() => setOpenKind(kind)}
           />
@@ -55,11 +56,13 @@ function FilterSheet(props: FilterChipsProps & { kind: FilterKind; onClose(): vo
   const { data: entries } = useLibraryQuery(['usedFilters', kind, songbookId], (database) =>
     listUsedFilterEntries(database, kind, songbookId)
   );
+  const { songbooks } = useFilters();
   if (!entries) return null;
 
   const options = entries.map(({ id, name, hymnCount }) => ({
     id,
     label: name,
+    abbr: kind === 'songbooks' ? findById(songbooks, id)?.abbr : undefined,
     detail: t('common.hymnCount', { count: hymnCount }),
   }));
   return (

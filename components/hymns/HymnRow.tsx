@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { useDetailHymnId, usePane } from '@/contexts/PaneContext';
@@ -19,20 +19,11 @@ interface HymnRowProps extends Omit<TouchableProps, 'label'> {
   hymn: HymnLabel;
   /** Leaves out the abbreviation, where a heading already names the songbook. */
   isNumberOnly?: boolean;
-  detail?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
-export function HymnRow({
-  hymn,
-  isNumberOnly,
-  detail,
-  leading,
-  trailing,
-  style,
-  ...props
-}: HymnRowProps) {
+export function HymnRow({ hymn, isNumberOnly, leading, trailing, style, ...props }: HymnRowProps) {
   const styles = useStyles(createStyles);
   const pane = usePane();
   const isOpen = useDetailHymnId() === hymn.id && pane === 'list';
@@ -40,7 +31,7 @@ export function HymnRow({
   return (
     <Touchable
       {...props}
-      label={[reference, hymn.title, detail].filter(Boolean).join(', ')}
+      label={`${reference}, ${hymn.title}`}
       style={[layout.listRow, style, isOpen && styles.open]}
     >
       {leading}
@@ -51,14 +42,7 @@ export function HymnRow({
       >
         {isNumberOnly ? hymn.number : reference}
       </AppText>
-      <View style={layout.fill}>
-        <AppText>{hymn.title}</AppText>
-        {detail ? (
-          <AppText variant="small" color="textMuted">
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
+      <AppText style={layout.fill}>{hymn.title}</AppText>
       {trailing}
     </Touchable>
   );

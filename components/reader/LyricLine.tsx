@@ -48,6 +48,7 @@ function MeasuredLine({ text, typography }: LyricLineProps) {
         aria-label={text}
         accessibilityLanguage={languageTag}
         textBreakStrategy="simple"
+        lineBreakStrategyIOS="hangul-word"
         onTextLayout={isSplit ? undefined : recordFirstBreak}
         style={style}
       >

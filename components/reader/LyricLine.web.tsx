@@ -13,6 +13,8 @@ export function LyricLine({ text, typography }: LyricLineProps) {
         paddingInlineStart: '1em',
         textIndent: '-1em',
         overflowWrap: 'anywhere',
+        // Browsers otherwise break Korean inside words.
+        wordBreak: /\p{Script=Hangul}/u.test(text) ? 'keep-all' : 'normal',
       }}
     >
       {text}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { DownloadingState } from '@/components/sync/DownloadingState';
 import { SyncPrompt } from '@/components/sync/SyncPrompt';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,8 +12,8 @@ import type { Reader } from '@/hooks/reader/use-reader';
 export function MissingHymnState({ reader: { query, listPosition } }: { reader: Reader }) {
   const { t } = useTranslation();
   const { isSyncing } = useSync();
-  if (query.data === undefined || query.isPlaceholderData || isSyncing)
-    return <PendingState query={query} />;
+  if (query.data === undefined || query.isPlaceholderData) return <PendingState query={query} />;
+  if (isSyncing) return <DownloadingState />;
   if (listPosition) {
     return (
       <EmptyState

@@ -8,8 +8,6 @@ import { parseStanzas } from '@/domain/stanzas';
 import { getTextDirection } from '@/domain/text-direction';
 import { useKeyActions } from '@/hooks/app/use-key-actions';
 import { useSettings } from '@/hooks/app/use-settings';
-import type { Reader } from '@/hooks/reader/use-reader';
-import type { HymnDetail } from '@/services/hymns/read-hymn';
 import { fontFamilies, spacing } from '@/theme/tokens';
 import { FittedStanza } from './FittedStanza';
 import { PAGE_BUTTONS_CLEARANCE, PageButtons } from './PageButtons';
@@ -17,28 +15,41 @@ import { PAGE_BUTTONS_CLEARANCE, PageButtons } from './PageButtons';
 const NEXT_KEYS = ['ArrowRight', 'ArrowDown', 'PageDown', ' '];
 const PREVIOUS_KEYS = ['ArrowLeft', 'ArrowUp', 'PageUp'];
 
-/** Steps through the sung stanzas. In a list, it continues into the adjacent hymns. */
-export function Presentation({ lyrics, reader }: Pick<HymnDetail, 'lyrics'> & { reader: Reader }) {
+interface PresentationProps {
+  lyrics: string;
+  sungVerses: number[] | null;
+  startsAtEnd: boolean;
+  /** Called on a step past the first or the last stanza. */
+  onPreviousHymn?(): void;
+  onNextHymn?(): void;
+}
+
+/** Steps through the sung stanzas of one hymn. */
+export function Presentation({
+  lyrics,
+  sungVerses,
+  startsAtEnd,
+  onPreviousHymn,
+  onNextHymn,
+}: PresentationProps) {
   const { t } = useTranslation();
   const colors = useTheme();
   const { typeface } = useSettings().settings;
-  const [index, setIndex] = useState(0);
   const [area, setArea] = useState<LayoutRectangle | null>(null);
-  const { listPosition } = reader;
 
   // With one stanza on screen nobody can look back at the chorus, so it always repeats.
   const stanzas = arrangeStanzas(parseStanzas(lyrics), {
     repeatChorus: true,
-    sungVerses: listPosition?.entry.verses ?? null,
+    sungVerses,
   }).filter(({ isSung, lines }) => isSung && lines.length > 0);
+  const [index, setIndex] = useState(startsAtEnd ? stanzas.length - 1 : 0);
   const stanza = stanzas[index];
   const stanzaName =
     stanza?.label ?? (stanza?.number && t('lists.verse', { number: stanza.number }));
   const position = t('common.position', { index: index + 1, total: stanzas.length });
 
-  const showPrevious = index > 0 ? () => setIndex(index - 1) : listPosition && reader.showPrevious;
-  const showNext =
-    index < stanzas.length - 1 ? () => setIndex(index + 1) : listPosition && reader.showNext;
+  const showPrevious = index > 0 ? () => setIndex(index - 1) : onPreviousHymn;
+  const showNext = index < stanzas.length - 1 ? () => setIndex(index + 1) : onNextHymn;
   useKeyActions(
     Object.fromEntries([
       ...PREVIOUS_KEYS.map((key) => [key, showPrevious]),

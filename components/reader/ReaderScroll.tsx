@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -7,6 +8,7 @@ import type { Reader } from '@/hooks/reader/use-reader';
 import { useReaderGestures } from '@/hooks/reader/use-reader-gestures';
 import { useReadingPosition } from '@/hooks/reader/use-reading-position';
 import { useRecentHymnRecord } from '@/hooks/reader/use-recent-hymn-record';
+import { claimIdleFocus } from '@/lib/focus';
 import type { HymnDetail } from '@/services/hymns/read-hymn';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/tokens';
@@ -20,6 +22,7 @@ export function ReaderScroll({ hymn, reader }: { hymn: HymnDetail; reader: Reade
   const { gesture, dragStyle } = useReaderGestures(reader);
   const scrollProps = useReadingPosition(reader.params);
   useRecentHymnRecord(hymn);
+  useEffect(() => claimIdleFocus(scrollProps.ref.current), [scrollProps.ref]);
 
   const tapToShowBars = Gesture.Tap()
     .enabled(isImmersive)

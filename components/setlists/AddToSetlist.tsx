@@ -7,6 +7,7 @@ import { useShowToast } from '@/contexts/ToastContext';
 import { MAX_SETLIST_ENTRIES } from '@/domain/setlist';
 import { useSetlists } from '@/hooks/setlists/use-setlists';
 import { NameForm } from './NameForm';
+import { SetlistRow } from './SetlistRow';
 
 export function AddToSetlist({ hymn, onDone }: { hymn: HymnLabel; onDone(): void }) {
   const { t } = useTranslation();
@@ -31,14 +32,17 @@ export function AddToSetlist({ hymn, onDone }: { hymn: HymnLabel; onDone(): void
   return (
     <ScrollView>
       <MenuRow icon="plus" label={t('lists.create')} onPress={() => setIsNaming(true)} />
-      {setlists.map(({ id, name, entries }) => (
-        <MenuRow
-          key={id}
-          icon="list"
-          label={name}
-          detail={t('common.hymnCount', { count: entries.length })}
-          disabled={entries.length >= MAX_SETLIST_ENTRIES}
-          onPress={() => confirmWrite(updateSetlist(id, { entries: [...entries, entry] }), name)}
+      {setlists.map((setlist) => (
+        <SetlistRow
+          key={setlist.id}
+          setlist={setlist}
+          disabled={setlist.entries.length >= MAX_SETLIST_ENTRIES}
+          onPress={() =>
+            confirmWrite(
+              updateSetlist(setlist.id, { entries: [...setlist.entries, entry] }),
+              setlist.name
+            )
+          }
         />
       ))}
     </ScrollView>

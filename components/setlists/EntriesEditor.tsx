@@ -5,11 +5,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { ReorderButtons } from '@/components/ui/ReorderButtons';
 import { moveItem } from '@/domain/arrays';
 import { MAX_SETLIST_ENTRIES, type SetlistEntry } from '@/domain/setlist';
-import { useOpenHymn } from '@/hooks/app/use-open-hymn';
 import { useResolvedEntries } from '@/hooks/setlists/use-resolved-entries';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/tokens';
@@ -25,11 +25,12 @@ interface EntriesEditorProps {
 /** Adds, orders and removes the hymns of a reader's list or of a hymn board. */
 export function EntriesEditor({ entries, onChange }: EntriesEditorProps) {
   const { t } = useTranslation();
-  const openHymn = useOpenHymn();
   const resolvedEntries = useResolvedEntries(entries) ?? [];
   const [isAdding, setIsAdding] = useState(false);
   const [versesIndex, setVersesIndex] = useState(-1);
   const versesEntry = entries[versesIndex];
+  const [removalIndex, setRemovalIndex] = useState(-1);
+  const removedEntry = resolvedEntries[removalIndex];
 
   return (
     <View style={layout.stack}>
@@ -37,7 +38,7 @@ export function EntriesEditor({ entries, onChange }: EntriesEditorProps) {
         <Card>
           {resolvedEntries.map((entry, index) => (
             <View key={entry.key}>
-              <EntryRow entry={entry} onPress={() => openHymn({ id: entry.hymnId })} />
+              <EntryRow entry={entry} onPress={() => setVersesIndex(index)} />
               <View style={styles.tools}>
                 <View style={[layout.chipRow, layout.fill]}>
                   {entry.reference !== null && (
@@ -59,7 +60,7 @@ export function EntriesEditor({ entries, onChange }: EntriesEditorProps) {
                   icon="trash-2"
                   color="danger"
                   label={t('lists.removeEntry', { title: entry.title })}
-                  onPress={() => onChange(entries.filter((other) => other !== entries[index]))}
+                  onPress={() => setRemovalIndex(index)}
                 />
               </View>
             </View>
@@ -77,8 +78,18 @@ export function EntriesEditor({ entries, onChange }: EntriesEditorProps) {
           onClose={() => setIsAdding(false)}
         />
       )}
+      {removedEntry && (
+        <ConfirmDialog
+          isDestructive
+          title={t('lists.removeEntry', { title: removedEntry.title })}
+          confirmLabel={t('common.confirm')}
+          onConfirm={() => onChange(entries.filter((_, index) => index !== removalIndex))}
+          onClose={() => setRemovalIndex(-1)}
+        />
+      )}
       {versesEntry && (
         <VersePickerSheet
+          key={versesIndex}
           entry={versesEntry}
           onChange={(verses) =>
             onChange(entries.map((entry) => (entry === versesEntry ? { ...entry, verses } : entry)))

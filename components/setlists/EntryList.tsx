@@ -3,11 +3,10 @@ import { useOpenHymn } from '@/hooks/app/use-open-hymn';
 import type { ResolvedEntry } from '@/hooks/setlists/use-resolved-entries';
 import { EntryRow } from './EntryRow';
 
-/** With `listId`, the Reader pages through the list. */
-export function EntryList({ entries, listId }: { entries: ResolvedEntry[]; listId?: string }) {
+export function EntryList({ entries, listId }: { entries: ResolvedEntry[]; listId: string }) {
   const openHymn = useOpenHymn();
   const openEntry = (id: string, index: number) =>
-    openHymn(listId ? { id, list: listId, entry: String(index) } : { id });
+    openHymn({ id, list: listId, entry: String(index) });
   return (
     <Card>
       {entries.map((entry, index) => (

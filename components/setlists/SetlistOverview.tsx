@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { MenuRow } from '@/components/ui/MenuRow';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { useSetlists } from '@/hooks/setlists/use-setlists';
 import { NameDialog } from './NameDialog';
+import { SetlistRow } from './SetlistRow';
 
 function openSetlist(id: string | null) {
   if (id !== null) router.push({ pathname: '/lists/[id]', params: { id } });
@@ -35,14 +35,12 @@ export function SetlistOverview() {
       ) : (
         <ScrollPage>
           <Card>
-            {setlists.map(({ id, name, entries }) => (
-              <MenuRow
-                key={id}
-                icon="list"
-                label={name}
-                detail={t('common.hymnCount', { count: entries.length })}
+            {setlists.map((setlist) => (
+              <SetlistRow
+                key={setlist.id}
+                setlist={setlist}
                 trailingIcon="chevron-right"
-                onPress={() => openSetlist(id)}
+                onPress={() => openSetlist(setlist.id)}
               />
             ))}
           </Card>

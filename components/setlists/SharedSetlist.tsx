@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { DownloadingState } from '@/components/sync/DownloadingState';
 import { SyncPrompt } from '@/components/sync/SyncPrompt';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useRuntime } from '@/contexts/RuntimeContext';
 import { APP_SCHEME } from '@/domain/auth-api';
 import type { Setlist } from '@/domain/setlist';
 import { encodeSetlistPayload } from '@/domain/setlist-link';
@@ -15,6 +18,8 @@ import { useSync } from '@/hooks/library/use-sync';
 import { useResolvedEntries } from '@/hooks/setlists/use-resolved-entries';
 import { useSetlists } from '@/hooks/setlists/use-setlists';
 import { EntryList } from './EntryList';
+
+const SHARED_SETLIST_ID = 'shared';
 
 /** A list that arrived in a link. Nothing is stored until the reader saves it. */
 export function SharedSetlist({ setlist }: { setlist: Setlist }) {
@@ -26,13 +31,20 @@ export function SharedSetlist({ setlist }: { setlist: Setlist }) {
   const payload = encodeSetlistPayload(setlist);
   const hasKnownHymn = entries?.some(({ reference }) => reference !== null);
 
+  const { sharedSetlist } = useRuntime();
+  useEffect(
+    () => sharedSetlist.setValue({ ...setlist, id: SHARED_SETLIST_ID }),
+    [sharedSetlist, setlist]
+  );
+
   async function saveSetlist() {
     const savedCopy = setlists.find((saved) => encodeSetlistPayload(saved) === payload);
     const id = savedCopy?.id ?? (await createSetlist(setlist));
     if (id !== null) router.replace({ pathname: '/lists/[id]', params: { id } });
   }
 
-  if (!entries || (!hasKnownHymn && isSyncing)) return <Skeleton />;
+  if (!entries) return <Skeleton />;
+  if (!hasKnownHymn && isSyncing) return <DownloadingState />;
   if (!hasKnownHymn) {
     return (
       <EmptyState icon="link" title={t('lists.linkError')} detail={t('lists.linkErrors.foreign')}>
@@ -45,7 +57,7 @@ export function SharedSetlist({ setlist }: { setlist: Setlist }) {
       <AppText role="heading" aria-level={2} variant="serifHeading">
         {setlist.name}
       </AppText>
-      <EntryList entries={entries} />
+      <EntryList entries={entries} listId={SHARED_SETLIST_ID} />
       <Button variant="primary" label={t('lists.saveShared')} onPress={saveSetlist} />
       {Platform.OS === 'web' && (
         <Button

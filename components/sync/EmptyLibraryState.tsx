@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useIsOnline } from '@/hooks/app/use-is-online';
 import { useSync } from '@/hooks/library/use-sync';
+import { DownloadingState } from './DownloadingState';
 import { SyncPrompt } from './SyncPrompt';
 
 /** The hymn list before its first successful sync. */
@@ -10,15 +11,7 @@ export function EmptyLibraryState() {
   const isOnline = useIsOnline();
   const { status, isSyncing, errorText } = useSync();
 
-  if (isSyncing) {
-    return (
-      <EmptyState
-        icon="download-cloud"
-        title={t('sync.downloading')}
-        detail={t('sync.downloadingDetail')}
-      />
-    );
-  }
+  if (isSyncing) return <DownloadingState />;
   const isOffline = !isOnline || status === 'offline';
   return (
     <EmptyState

@@ -6,7 +6,7 @@ import { Dialog } from './Dialog';
 
 interface ConfirmDialogProps {
   title: string;
-  message: string;
+  message?: string;
   confirmLabel: string;
   isDestructive?: boolean;
   onConfirm(): void;
@@ -36,7 +36,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
         </>
       }
     >
-      <AppText style={layout.gutters}>{message}</AppText>
+      {message !== undefined && <AppText style={layout.gutters}>{message}</AppText>}
     </Dialog>
   );
 }

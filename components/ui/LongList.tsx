@@ -1,8 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
 import { Keyboard } from 'react-native';
 
+export interface LongListHandle {
+  scrollToTop(): void;
+}
+
 export interface LongListProps<Item> {
+  listRef?: Ref<LongListHandle>;
   data: Item[];
   keyExtractor(item: Item): string;
   getItemType?(item: Item): string;
@@ -14,9 +19,12 @@ export interface LongListProps<Item> {
 }
 
 /** A virtualized list that stays usable while the keyboard is open. */
-export function LongList<Item>(props: LongListProps<Item>) {
+export function LongList<Item>({ listRef, ...props }: LongListProps<Item>) {
+  const flashListRef = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(listRef, () => ({ scrollToTop: () => flashListRef.current?.scrollToTop() }));
   return (
     <FlashList
+      ref={flashListRef}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       onEndReachedThreshold={3}

@@ -1,5 +1,13 @@
 import { useVirtualizer } from '@tanstack/react-virtual';
-import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard, View } from 'react-native';
 import { sizes } from '@/theme/tokens';
 import type { LongListProps } from './LongList';
@@ -23,8 +31,16 @@ export function LongList<Item>(props: LongListProps<Item>) {
   const { data, keyExtractor, renderItem, onEndReached } = props;
   const scrollerRef = useRef<HTMLDivElement>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
+  useImperativeHandle(props.listRef, () => ({
+    scrollToTop: () => scrollerRef.current?.scrollTo(0, 0),
+  }));
+  const getItemKey = useCallback(
+    (index: number) => keyExtractor(data[index] as Item),
+    [data, keyExtractor]
+  );
   const virtualizer = useVirtualizer({
     count: data.length,
+    getItemKey,
     getScrollElement: () => scrollerRef.current,
     estimateSize: () => sizes.rowHeight + 1,
     overscan: OVERSCAN_ROW_COUNT,
@@ -60,8 +76,7 @@ export function LongList<Item>(props: LongListProps<Item>) {
       >
         {data.slice(startIndex, endIndex).map((item, offset) => (
           <div
-            // biome-ignore lint/suspicious/noArrayIndexKey: heights are cached by index, so a moved row must remount
-            key={`${startIndex + offset} ${keyExtractor(item)}`}
+            key={keyExtractor(item)}
             data-index={startIndex + offset}
             ref={virtualizer.measureElement}
           >

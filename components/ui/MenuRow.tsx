@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface MenuRowProps extends TouchableProps {
+export interface MenuRowProps extends TouchableProps {
   detail?: string;
   icon?: IconName;
   trailingIcon?: IconName;

@@ -17,6 +17,8 @@ export const NO_OPTION_ID = '';
 export interface Option {
   id: string;
   label: string;
+  /** Searched like `label`. */
+  abbr?: string;
   detail?: string;
 }
 
@@ -43,7 +45,7 @@ export function OptionSheet(props: OptionSheetProps) {
       key={option.id}
       role={isMultiple ? 'checkbox' : 'radio'}
       label={option.label}
-      detail={option.detail}
+      detail={[option.abbr, option.detail].filter(Boolean).join(' · ')}
       isChecked={selectedIds.includes(option.id)}
       onPress={() => {
         onSelect(option.id);
@@ -61,7 +63,9 @@ export function OptionSheet(props: OptionSheetProps) {
   }
 
   const foldedQuery = foldText(query);
-  const matches = options.filter((option) => foldText(option.label).includes(foldedQuery));
+  const matches = options.filter((option) =>
+    foldText(`${option.label} ${option.abbr ?? ''}`).includes(foldedQuery)
+  );
   return (
     <Sheet title={title} isTall onClose={onClose}>
       <View style={layout.gutters}>

@@ -1,12 +1,15 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useTheme } from '@/contexts/ThemeContext';
+import { captureFocus } from '@/lib/focus';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+
+const DOUBLE_TAP_MS = 400;
 
 export interface OverlayProps {
   title: string;
@@ -16,6 +19,15 @@ export interface OverlayProps {
 /** The platform's modal window, which traps the focus and closes on Back or Escape. */
 export function Overlay({ title, onClose, children }: PropsWithChildren<OverlayProps>) {
   const colors = useTheme();
+  const [openedAt] = useState(() => performance.now());
+  const [restoreFocus] = useState(captureFocus);
+  useEffect(() => restoreFocus, [restoreFocus]);
+
+  // The second half of a double tap lands on the backdrop.
+  function handleBackdropPress() {
+    if (performance.now() - openedAt > DOUBLE_TAP_MS) onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -31,7 +43,7 @@ export function Overlay({ title, onClose, children }: PropsWithChildren<OverlayP
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={handleBackdropPress}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
         />
       </GestureHandlerRootView>

@@ -6,7 +6,7 @@ import { SectionHeading } from './SectionHeading';
 
 type Item<Row> = { key: string; title: string } | { key: string; row: Row };
 
-type InheritedProps = 'ListHeaderComponent' | 'ListEmptyComponent' | 'onEndReached';
+type InheritedProps = 'listRef' | 'ListHeaderComponent' | 'ListEmptyComponent' | 'onEndReached';
 
 interface SectionedListProps<Row> extends Pick<LongListProps<unknown>, InheritedProps> {
   rows: Row[];

@@ -4,11 +4,16 @@ import { useAdminSession } from '@/contexts/AdminSessionContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import type { ErrorResponse } from '@/domain/errors';
+import type { PublicationKind } from '@/domain/history-api';
 import { useErrorText } from '@/hooks/app/use-error-text';
 import { usePreference } from '@/hooks/app/use-preference';
+import { useSyncNow } from '@/hooks/library/use-sync-now';
 import { type AdminWrite, getRefusalDetail, runWrite } from '@/services/admin/run-write';
 import { useAdminApi } from './use-admin-api';
 import { useReloadAdminData } from './use-admin-query';
+
+/** Writes that may change any hymn. */
+const BULK_KINDS: PublicationKind[] = ['import', 'retire', 'revert'];
 
 export type Refusal = ErrorResponse['error'];
 
@@ -22,7 +27,8 @@ export interface WriteOptions<Response> extends AdminWrite<Response> {
 /** Publishes a write, and then refreshes the admin screens and the admin's own reader copy. */
 export function useAdminWrite() {
   const { t } = useTranslation();
-  const { sync, preferences } = useRuntime();
+  const { preferences } = useRuntime();
+  const syncNow = useSyncNow();
   const { session } = useAdminSession();
   const { api, checkSession } = useAdminApi();
   const { describeError } = useErrorText();
@@ -41,8 +47,10 @@ export function useAdminWrite() {
     reloadAdminData();
 
     if (outcome.status === 'published') {
-      sync.syncNow();
-      if (write.hymnId && undoOperation?.after[write.hymnId]) updateUndoOperation(() => null);
+      syncNow();
+      const touchesMovedHymn =
+        write.hymnId !== undefined && undoOperation?.after[write.hymnId] !== undefined;
+      if (touchesMovedHymn || BULK_KINDS.includes(write.kind)) updateUndoOperation(() => null);
       const { response } = outcome;
       showToast({
         message: response ? write.describeSuccess(response) : t('admin.outcomes.published'),

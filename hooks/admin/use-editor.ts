@@ -1,12 +1,11 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { dequal } from 'dequal';
-import { useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useGoBack } from '@/hooks/app/use-go-back';
 import { usePreference } from '@/hooks/app/use-preference';
 import type { Draft } from '@/services/preferences/draft-schemas';
 import type { Preference } from '@/services/preferences/preference';
 import { useAdminWrite, type WriteOptions } from './use-admin-write';
+import { useLeavePrompt } from './use-leave-prompt';
 
 /** The route parameter, and the draft key, of an editor that creates something. */
 export const NEW_DRAFT_KEY = 'new';
@@ -23,7 +22,6 @@ export function useEditor<Values>(
   key: string,
   createBase: () => DraftBase<Values>
 ) {
-  const navigation = useNavigation();
   const goBack = useGoBack();
   const [storedDrafts, updateDrafts] = usePreference(store);
   const [restoredDraft] = useState(storedDrafts.find((stored) => stored.key === key));
@@ -35,7 +33,6 @@ export function useEditor<Values>(
   const [rebasedDraft, setRebasedDraft] = useState<Draft<Values> | null>(null);
   const { publishWrite, isPublishing, failure } = useAdminWrite();
   const [isClosing, setIsClosing] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isDirty = !isClosing && !dequal(draft.values, draft.baseValues);
 
   const writeDraft = (written: Draft<Values> | null) =>
@@ -44,14 +41,17 @@ export function useEditor<Values>(
       ...drafts.filter((stored) => stored.key !== key),
     ]);
 
+  // An editor that never had changes must not delete a draft that another tab stored under `key`.
+  const hasBeenDirty = useRef(false);
   const storeDraft = useEffectEvent(writeDraft);
   useEffect(() => {
-    storeDraft(isDirty ? draft : null);
+    if (isDirty) hasBeenDirty.current = true;
+    if (hasBeenDirty.current) storeDraft(isDirty ? draft : null);
   }, [draft, isDirty]);
 
-  usePreventRemove(isDirty, ({ data }) => setBlockedAction(data.action));
+  const leavePrompt = useLeavePrompt(isDirty, () => writeDraft(null));
 
-  // Leaving waits for the render in which `usePreventRemove` is off.
+  // Leaving waits for the render in which the prompt is off.
   const leaveEditor = useEffectEvent(goBack);
   useEffect(() => {
     if (isClosing) leaveEditor();
@@ -73,11 +73,7 @@ export function useEditor<Values>(
     updateDraft: (changes: Partial<Draft<Values>>) =>
       setDraft((current) => ({ ...current, ...changes })),
     closeEditor: () => setIsClosing(true),
-    /** Set while the admin is being asked whether to leave. */
-    leavePrompt: blockedAction && {
-      cancel: () => setBlockedAction(null),
-      confirm: () => writeDraft(null).then(() => navigation.dispatch(blockedAction)),
-    },
+    leavePrompt,
   };
 }
 

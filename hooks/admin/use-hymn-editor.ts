@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { type HymnInput, hymnSchema } from '@/domain/hymn';
+import { type Hymn, type HymnInput, hymnSchema } from '@/domain/hymn';
 import {
   createHymnFormValues,
   type HymnFormValues,
@@ -11,13 +11,27 @@ import {
   hymnFormValuesSchema,
 } from '@/domain/hymn-form';
 import { mergeFields } from '@/domain/merge';
+import { createRandomId } from '@/lib/random-id';
 import type { Draft } from '@/services/preferences/draft-schemas';
 import type { Refusal } from './use-admin-write';
 import { type DraftBase, useEditor } from './use-editor';
 
-export function useHymnEditor(draftKey: string, createBase: () => DraftBase<HymnFormValues>) {
+function createStoredBase(hymn: Hymn): DraftBase<HymnFormValues> {
+  return { id: hymn.id, baseVersion: hymn.version, baseValues: createHymnFormValues(hymn) };
+}
+
+/** Edits `storedHymn`, or a new hymn that starts from `defaults`. */
+export function useHymnEditor(
+  draftKey: string,
+  storedHymn: Hymn | null,
+  defaults: Partial<HymnInput>
+) {
   const { t } = useTranslation();
-  const editor = useEditor(useRuntime().preferences.hymnDrafts, draftKey, createBase);
+  const editor = useEditor(useRuntime().preferences.hymnDrafts, draftKey, () =>
+    storedHymn
+      ? createStoredBase(storedHymn)
+      : { id: createRandomId(), baseVersion: null, baseValues: createHymnFormValues(defaults) }
+  );
   const { draft, updateDraft, setRebasedDraft, publishAndClose } = editor;
   const { id, baseVersion } = draft;
   const form = useForm({ resolver: zodResolver(hymnFormSchema), defaultValues: draft.values });
@@ -33,6 +47,15 @@ export function useHymnEditor(draftKey: string, createBase: () => DraftBase<Hymn
       }),
     [form]
   );
+
+  // An untouched form follows the stored hymn, as after a restore from its history.
+  const adoptStoredHymn = useEffectEvent((hymn: Hymn | null) => {
+    if (!hymn || hymn.version === baseVersion || editor.isDirty) return;
+    const base = createStoredBase(hymn);
+    form.reset(base.baseValues);
+    updateDraft({ ...base, values: base.baseValues });
+  });
+  useEffect(() => adoptStoredHymn(storedHymn), [storedHymn]);
 
   function handleSaveRefusal({ code, field, current }: Refusal): boolean {
     if (code === 'stale_state') {

@@ -1,13 +1,32 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { findById } from '@/domain/arrays';
+import { getNameKey, type Songbook } from '@/domain/filters';
 import { type ImportOptions, importOptionsSchema, type Resolution } from '@/domain/import-api';
 import { useDebouncedValue } from '@/hooks/app/use-debounced-value';
 import type { PickedFile } from '@/lib/files';
 import { useAdminApi } from './use-admin-api';
+import { useAdminQuery } from './use-admin-query';
 import { useAdminWrite } from './use-admin-write';
+import { useLeavePrompt } from './use-leave-prompt';
 
 const PREVIEW_DEBOUNCE_MS = 400;
+
+/** Contains a space, so that it equals no stored id. */
+export const NEW_SONGBOOK_ID = 'new songbook';
+
+/** The server would take a stored abbreviation to mean that songbook, rather than a new one. */
+function checkNewAbbr(
+  abbr: string | null,
+  songbooks: Songbook[]
+): 'required' | 'duplicate_abbr' | undefined {
+  const key = getNameKey(abbr?.trim() ?? '');
+  if (key === '') return 'required';
+  return songbooks.some((songbook) => getNameKey(songbook.abbr) === key)
+    ? 'duplicate_abbr'
+    : undefined;
+}
 
 function createImportBody(files: PickedFile[], options: ImportOptions & { baseVersion?: number }) {
   const body = new FormData();
@@ -24,6 +43,11 @@ export function useImport(files: PickedFile[]) {
   const { publishWrite, isPublishing, failure } = useAdminWrite();
   const [options, setOptions] = useState(() => importOptionsSchema.parse({}));
   const [isPublished, setIsPublished] = useState(false);
+  const songbooks = useAdminQuery(['filters'], (api) => api.fetchFilters()).data?.songbooks ?? [];
+  const [targetId, setTargetId] = useState<string>();
+  const hasDecisions =
+    Object.keys({ ...options.resolutions, ...options.columnMappings }).length > 0;
+  const leavePrompt = useLeavePrompt(hasDecisions && !isPublished);
   const previewedOptions = useDebouncedValue(options, PREVIEW_DEBOUNCE_MS);
   const preview = useQuery({
     queryKey: ['importPreview', importId, previewedOptions],
@@ -47,6 +71,11 @@ export function useImport(files: PickedFile[]) {
 
   const changeOptions = (changes: Partial<ImportOptions>) => setOptions({ ...options, ...changes });
 
+  function changeTarget(id: string) {
+    setTargetId(id);
+    changeOptions({ songbookAbbr: findById(songbooks, id)?.abbr ?? null, songbookName: null });
+  }
+
   function resolveProblems(items: { key: string }[], resolution: Resolution) {
     const resolutions = Object.fromEntries(items.map(({ key }) => [key, resolution]));
     changeOptions({ resolutions: { ...options.resolutions, ...resolutions } });
@@ -54,12 +83,18 @@ export function useImport(files: PickedFile[]) {
 
   return {
     options,
+    songbooks,
+    targetId,
+    targetError:
+      targetId === NEW_SONGBOOK_ID ? checkNewAbbr(options.songbookAbbr, songbooks) : undefined,
+    leavePrompt,
     preview,
     isPreviewing: preview.isFetching || options !== previewedOptions,
     isPublishing,
     isPublished,
     failure,
     changeOptions,
+    changeTarget,
     resolveProblems,
     confirmImport,
   };

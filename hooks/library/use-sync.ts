@@ -3,13 +3,15 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useObservable } from '@/contexts/use-observable';
 import { useDateFormats } from '@/hooks/app/use-date-formats';
+import { useSyncNow } from './use-sync-now';
 
 /** The Sync action and its status. Unlike the quiet check, it reports its outcome. */
 export function useSync() {
   const { t } = useTranslation();
   const { sync } = useRuntime();
+  const syncNow = useSyncNow();
   const showToast = useShowToast();
-  const { formatTimestamp } = useDateFormats();
+  const { formatShortTimestamp } = useDateFormats();
   const { status, progress, lastSyncedAt, lastError } = useObservable(sync.state);
   const isSyncing = status === 'syncing';
 
@@ -19,11 +21,11 @@ export function useSync() {
   function describeStatus(): string {
     if (isSyncing) return t('sync.syncing');
     if (lastSyncedAt === null) return t('sync.never');
-    return t('sync.lastSynced', { time: formatTimestamp(lastSyncedAt) });
+    return t('sync.lastSynced', { time: formatShortTimestamp(lastSyncedAt) });
   }
 
   async function startSync() {
-    const outcome = await sync.syncNow();
+    const outcome = await syncNow();
     const message =
       outcome === 'error'
         ? describeError(sync.state.getSnapshot().lastError)

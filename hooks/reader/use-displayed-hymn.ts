@@ -6,16 +6,18 @@ import { useObservable } from '@/contexts/use-observable';
 import type { SqlExecutor } from '@/lib/sqlite/types';
 import { readHymn } from '@/services/hymns/read-hymn';
 
+export const HYMN_QUERY_KEY = 'hymn';
+
 function createHymnQuery(database: SqlExecutor, hymnId: string, revision: number) {
   return queryOptions({
-    queryKey: ['hymn', revision, hymnId],
+    queryKey: [HYMN_QUERY_KEY, revision, hymnId],
     queryFn: () => readHymn(database, hymnId),
   });
 }
 
 /**
- * Reads a hymn at the library revision at which it was opened, so that a sync never changes the
- * text on screen. The previous hymn stays until the next has loaded.
+ * Reads a hymn at the library revision at which it was opened, so that a quiet sync never changes
+ * the text on screen. The previous hymn stays until the next has loaded.
  */
 export function useDisplayedHymn(hymnId: string) {
   const { database, sync } = useRuntime();

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { findById } from '@/domain/arrays';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { useObservable } from '@/contexts/use-observable';
 import { useBoards } from '@/hooks/setlists/use-boards';
 import { useSetlists } from '@/hooks/setlists/use-setlists';
 import { locateInSequence, type ReaderParams } from '@/services/hymns/hymn-sequence';
@@ -12,7 +13,10 @@ export function useReader() {
   const query = useDisplayedHymn(id);
   const { setlists } = useSetlists();
   const boards = useBoards();
-  const setlist = findById(setlists, list) ?? findById(boards, list);
+  const sharedSetlist = useObservable(useRuntime().sharedSetlist);
+  const setlist = [...setlists, ...(boards ?? []), sharedSetlist].find(
+    (candidate) => list && candidate?.id === list
+  );
   const { previous, next, listPosition } = locateInSequence(params, query.data, setlist);
   usePreloadedHymn(previous?.id);
   usePreloadedHymn(next?.id);

@@ -21,7 +21,7 @@ interface SequenceLocation {
 export function locateInSequence(
   params: ReaderParams,
   hymn: Pick<HymnDetail, 'previousId' | 'nextId'> | null | undefined,
-  setlist: Setlist | undefined
+  setlist: Setlist | null | undefined
 ): SequenceLocation {
   const entries = setlist?.entries ?? [];
   // The index tells repeats of a hymn apart, but is stale if the list has been edited since.

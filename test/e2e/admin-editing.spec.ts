@@ -26,6 +26,35 @@ test('an admin has the admin menu until signing out', async ({ app }) => {
   await expect(app.getButton('Admin tools')).toBeHidden();
 });
 
+test('the browser’s Back keeps the admin signed in', async ({ app, page }) => {
+  await app.signInAt('/admin');
+  await app.pressButton('Swap');
+  await expect(page).toHaveURL('/admin/swap');
+  await page.goBack();
+  await expect(app.getByTestId('admin-row').first()).toBeVisible();
+});
+
+test('the Reader shows an edit that was made from it', async ({ app }) => {
+  await app.signInAt('/sign-in');
+  await app.getByTestId('hymn-row').first().click();
+  await app.getByTestId('reader-menu').click();
+  await app.pressButton('Edit hymn');
+  await app.getByTestId('editor-title').fill('Corrected');
+  await app.pressButton('Save');
+  await app.expectHymn('Corrected');
+});
+
+test('the editor shows a text that was restored from its history', async ({ app, remoteAdmin }) => {
+  await remoteAdmin.editHymn('sb-1', { title: 'A Mistake' });
+  await app.signInAt('/admin/hymn/sb-1');
+  await app.pressButton('History');
+  await app.getByTestId('history-row').first().click();
+  await app.pressButton('Restore the earlier text');
+  await app.getByTestId('history-row').first().waitFor();
+  await app.pressButton('Back');
+  await expect(app.getByTestId('editor-title')).toHaveValue(SB_1);
+});
+
 test('the session token is never stored', async ({ app, page }) => {
   await app.signInAt('/admin');
   const stored = await page.evaluate(() =>
@@ -198,6 +227,11 @@ test.describe('the filters editor', () => {
     await expect(app.getText('That name is already in the list.')).toBeVisible();
   });
 
+  test('returns the focus to the button that opened a dialog', async ({ app }) => {
+    await addLanguage(app, 'Twi');
+    await expect(app.getButton('Add a language')).toBeFocused();
+  });
+
   test('publishes a new order', async ({ app, remoteAdmin }) => {
     await app.pressButton('Move English down');
     await app.pressButton('Save');
@@ -217,6 +251,6 @@ test.describe('the filters editor', () => {
     await app.pressButton('Save mine');
     await app.expectToast('Filters published.');
     const { languages } = await remoteAdmin.fetchFilters();
-    expect(languages.slice(3).map(({ name }) => name)).toEqual(['Twi', 'Kiswahili']);
+    expect(languages.slice(3).map(({ name }) => name)).toEqual(['Kiswahili', 'Twi']);
   });
 });

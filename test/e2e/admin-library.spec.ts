@@ -73,6 +73,14 @@ test('a column with an unusual name is matched by hand', async ({ app }) => {
   await expect(app.getByTestId('reader-lyrics')).toHaveText('The sea lies still');
 });
 
+test('a new songbook cannot take a stored abbreviation', async ({ app }) => {
+  await uploadFile(app, 'book.txt', '30. Ebb Tide\n\nThe tide goes out');
+  await app.chooseOption(/^Import into/, 'A new songbook');
+  await app.getTextbox('Abbreviation').fill('sb');
+  await expect(app.getByTestId('publish-summary')).toHaveText('New: 1');
+  await expect(app.getButton('Confirm')).toBeDisabled();
+});
+
 test('a PDF is refused with advice', async ({ app }) => {
   await uploadFile(app, 'book.pdf', '%PDF-1.7\n');
   await expect(app.getText(/^This is a PDF file/)).toBeVisible();
@@ -119,7 +127,7 @@ test('a published board stands at the top of the hymn list', async ({ app }) => 
   await app.signInAt('/admin/boards/new');
   await app.pressButton('Add a hymn');
   await app.getByTestId('picker-input').fill('SB 12');
-  await app.getByTestId('search-result').first().click();
+  await app.getByTestId('picker-input').press('Enter');
   await app.pressButton('Save');
   await expect(app.getByTestId('board-entry')).toHaveText('SB 12Wide as the Water');
 });

@@ -92,6 +92,13 @@ test.describe('the number pad', () => {
     await expect(app.getByTestId('jump-preview')).toHaveText('Du gehst mit mir den weiten Weg');
   });
 
+  test('follows the songbook filter', async ({ app }) => {
+    await app.pressButton('Close');
+    await app.chooseOption('Songbook', 'Cantos del Camino');
+    await app.getByTestId('header-jump').click();
+    await expect(app.getByTestId('jump-songbook')).toHaveAccessibleName('Cantos del Camino');
+  });
+
   test('refuses a number that the songbook lacks', async ({ app }) => {
     await app.pressButton('3');
     await expect(app.getByTestId('jump-preview')).toHaveText('No hymn 3 in this book');
@@ -136,6 +143,14 @@ test.describe('in a wide window', () => {
   test('the right arrow turns the page', async ({ app, page }) => {
     await page.keyboard.press('ArrowRight');
     await app.expectHymn('Come In, the Door Is Open');
+  });
+
+  test('the keyboard scrolls a hymn that it paged to', async ({ app, page }) => {
+    await page.keyboard.press('ArrowRight');
+    await app.expectHymn('Come In, the Door Is Open');
+    await app.getByTestId('reader-related').waitFor();
+    await page.keyboard.press('PageDown');
+    await expect(app.getByTestId('reader-scroll')).not.toHaveJSProperty('scrollTop', 0);
   });
 
   test('the open hymn survives a change to a narrow window', async ({ app, page }) => {

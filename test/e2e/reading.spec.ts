@@ -64,8 +64,18 @@ test('the list keeps its scroll position behind the Reader', async ({ app, page 
   await page.mouse.wheel(0, 1400);
   const row = app.getButton('CC 5, Contigo voy, Señor');
   await row.click();
-  await app.pressButton('Back');
+  await app.getByTestId('reader-lyrics').waitFor();
+  await page.goBack();
   await expect(row).toBeInViewport();
+});
+
+test('a second press of the Hymns tab scrolls to the top', async ({ app, page }) => {
+  await app.launchApp();
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 1400);
+  await expect(app.getByTestId('search-open')).not.toBeInViewport();
+  await app.openTab('Hymns');
+  await expect(app.getByTestId('search-open')).toBeInViewport();
 });
 
 test('A+ raises the font size by one', async ({ app }) => {

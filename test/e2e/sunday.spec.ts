@@ -91,6 +91,13 @@ test.describe('with a saved list', () => {
   });
 });
 
+test('the Reader pages through a shared list before it is saved', async ({ app, page }) => {
+  await page.goto(createListPath(EVENSONG));
+  await app.getByTestId('list-entry').first().click();
+  await app.pressButton('Next hymn');
+  await app.expectHymn(SB_5);
+});
+
 test('a list link opens offline', async ({ app, page, context }) => {
   await app.launchApp();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
@@ -147,6 +154,30 @@ test.describe('Present', () => {
     await page.goto('/present/sb-1');
     await app.getByTestId('present-stanza').click();
     await expect(app.getByTestId('present-stanza')).toContainText('Sing praise');
+  });
+
+  test.describe('from the second hymn of a board', () => {
+    test.beforeEach(async ({ app, page, remoteAdmin }) => {
+      await remoteAdmin.publishBoard(formatCalendarDate(new Date()), ['sb-1', 'sb-5']);
+      await app.launchApp();
+      await app.getByTestId('board-entry').last().click();
+      await app.getByTestId('reader-menu').click();
+      await app.pressButton('Present');
+      await app.getByTestId('present-stanza').waitFor();
+      await page.keyboard.press('PageUp');
+    });
+
+    test('a step back shows the last stanza of the first', async ({ app }) => {
+      await expect(app.getByTestId('present-position')).toHaveText('Chorus · 8 of 8');
+    });
+
+    test('Escape opens the Reader at the presented hymn', async ({ app, page }) => {
+      await expect(page).toHaveURL(/present\/sb-1/);
+      await page.keyboard.press('Escape');
+      await app.expectHymn('The Morning Breaks Across the Bay');
+      await app.pressButton('Back');
+      await expect(page).toHaveURL('/');
+    });
   });
 
   test('a very long stanza fits the screen', async ({ app, page, remoteAdmin }) => {

@@ -52,6 +52,7 @@ function BoardEditor({ draftKey, board }: { draftKey: string; board: Board | und
             <TextField
               label={t('fields.name')}
               value={name}
+              readOnly={editor.isPublishing}
               error={getFieldError('name')}
               onChangeText={(text) => changeValues({ name: text })}
             />

@@ -9,10 +9,9 @@ import { ScrollPage } from '@/components/ui/ScrollPage';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTheme } from '@/contexts/ThemeContext';
 import { findById } from '@/domain/arrays';
-import type { HymnFormValues } from '@/domain/hymn-form';
+import type { Hymn, HymnInput } from '@/domain/hymn';
 import { normalizeMultilineText } from '@/domain/text';
 import { useDiffSections } from '@/hooks/admin/use-diff-sections';
-import type { DraftBase } from '@/hooks/admin/use-editor';
 import { useHymnEditor } from '@/hooks/admin/use-hymn-editor';
 import { useIsWideWindow } from '@/hooks/app/use-is-wide-window';
 import type { AdminLibrary } from '@/services/admin/admin-library';
@@ -24,15 +23,16 @@ interface HymnEditorProps {
   title: string;
   draftKey: string;
   library: AdminLibrary;
-  createBase(): DraftBase<HymnFormValues>;
+  storedHymn: Hymn | null;
+  defaults: Partial<HymnInput>;
 }
 
-export function HymnEditor({ title, draftKey, library, createBase }: HymnEditorProps) {
+export function HymnEditor({ title, draftKey, library, storedHymn, defaults }: HymnEditorProps) {
   const { t } = useTranslation();
   const colors = useTheme();
   const isWideWindow = useIsWideWindow();
   const { describeHymn } = useDiffSections();
-  const editor = useHymnEditor(draftKey, createBase);
+  const editor = useHymnEditor(draftKey, storedHymn, defaults);
   const { draft, deleteHymn } = editor;
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
 

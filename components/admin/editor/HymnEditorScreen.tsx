@@ -6,10 +6,8 @@ import { NoSongbookScreen } from '@/components/admin/NoSongbookScreen';
 import { NotFoundScreen } from '@/components/app/NotFoundScreen';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { findById } from '@/domain/arrays';
-import { createHymnFormValues } from '@/domain/hymn-form';
 import { useAdminLibrary, useAdminQuery } from '@/hooks/admin/use-admin-query';
 import { NEW_DRAFT_KEY } from '@/hooks/admin/use-editor';
-import { createRandomId } from '@/lib/random-id';
 import { findFreeNumber } from '@/services/admin/admin-library';
 import { HymnEditor } from './HymnEditor';
 
@@ -36,18 +34,19 @@ export function HymnEditorScreen() {
   const songbook = findById(library.songbooks, songbookId) ?? library.songbooks[0];
   if (!songbook || library.languages.length === 0) return <NoSongbookScreen title={title} />;
 
-  const createBase = () => ({
-    id: hymn?.id ?? createRandomId(),
-    baseVersion: hymn?.version ?? null,
-    baseValues: createHymnFormValues(
-      hymn ?? {
-        songbookId: songbook.id,
-        number: findFreeNumber(library, songbook.id) ?? undefined,
-        languageId: songbook.languageId ?? undefined,
-      }
-    ),
-  });
+  const defaults = {
+    songbookId: songbook.id,
+    number: findFreeNumber(library, songbook.id) ?? undefined,
+    languageId: songbook.languageId ?? undefined,
+  };
   return (
-    <HymnEditor key={id} title={title} draftKey={id} library={library} createBase={createBase} />
+    <HymnEditor
+      key={id}
+      title={title}
+      draftKey={id}
+      library={library}
+      storedHymn={hymn}
+      defaults={defaults}
+    />
   );
 }

@@ -54,7 +54,6 @@ interface HymnTextFieldProps extends Omit<TextFieldProps, 'label'> {
 function HymnTextField({ editor, name, max, ...props }: HymnTextFieldProps) {
   const { field, ...labels } = useHymnField(editor, name, max);
   const { ref, value, onChange, onBlur } = field;
-  // A successful save closes the editor, which would lose text typed while it was under way.
   return (
     <TextField
       {...props}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SectionDiff } from '@/components/admin/SectionDiff';
 import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/MenuRow';
+import { findById } from '@/domain/arrays';
 import type { Filters } from '@/domain/filters';
 import type { HymnChange } from '@/domain/history-api';
 import type { Hymn } from '@/domain/hymn';
@@ -46,7 +47,9 @@ export function HymnChangeView({
   return (
     <>
       <MenuRow
-        label={`${hymn?.number} · ${hymn?.title}`}
+        label={[findById(filters.songbooks, hymn?.songbookId)?.abbr, hymn?.number, '·', hymn?.title]
+          .join(' ')
+          .trim()}
         detail={describeKind()}
         aria-expanded={isOpen}
         trailingIcon={isOpen ? 'chevron-up' : 'chevron-down'}

@@ -47,6 +47,9 @@ export function PublicationScreen() {
   const { publication, filters, board } = firstPage;
   const { label, detail } = describePublication(publication);
   const changes = query.data?.pages.flatMap((page) => page.changes) ?? [];
+  const { created, updated, deleted } = publication.counts;
+  // One hymn's history must not offer to take back the hymns that it does not show.
+  const isRevertible = !params.hymnId || created + updated + deleted === changes.length;
   const isRestorable = !RENUMBERING_KINDS.includes(publication.kind);
 
   return (
@@ -100,14 +103,17 @@ export function PublicationScreen() {
           </Card>
         )}
       </ScrollPage>
-      <PublishBar
-        icon="rotate-ccw"
-        label={t('history.revert')}
-        isBusy={isPublishing}
-        onPress={() => setIsConfirming(true)}
-      />
+      {isRevertible && (
+        <PublishBar
+          icon="rotate-ccw"
+          label={t('history.revert')}
+          isBusy={isPublishing}
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
       {isConfirming && (
         <ConfirmDialog
+          isDestructive
           title={t('history.revert')}
           message={t('history.revertDetail', { change: label })}
           confirmLabel={t('history.revert')}

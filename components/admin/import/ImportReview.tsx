@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AdminScreen } from '@/components/admin/AdminScreen';
+import { DiscardDialog } from '@/components/admin/DiscardDialog';
 import { PublishBar } from '@/components/admin/PublishBar';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -35,7 +36,9 @@ export function ImportReview({ files, onReset }: { files: PickedFile[]; onReset(
   const writeCount = preview ? preview.counts.new + preview.counts.changed : 0;
   const describeCount = (status: (typeof STATUS_ORDER)[number]) =>
     t(`import.statuses.${status}`, { total: preview?.counts[status] });
-  const countsText = STATUS_ORDER.filter((status) => preview?.counts[status])
+  const countsText = STATUS_ORDER.filter(
+    (status) => status !== 'problem' && preview?.counts[status]
+  )
     .map(describeCount)
     .join(' · ');
 
@@ -76,11 +79,17 @@ export function ImportReview({ files, onReset }: { files: PickedFile[]; onReset(
       <PublishBar
         summary={session.isPreviewing ? t('import.reading', { count: files.length }) : countsText}
         label={t('common.confirm')}
-        disabled={session.isPreviewing || writeCount === 0 || preview?.unresolvedCount !== 0}
+        disabled={
+          session.isPreviewing ||
+          session.targetError !== undefined ||
+          writeCount === 0 ||
+          preview?.unresolvedCount !== 0
+        }
         onPress={session.confirmImport}
       >
         <Button label={t('common.cancel')} onPress={onReset} />
       </PublishBar>
+      {session.leavePrompt && <DiscardDialog prompt={session.leavePrompt} />}
     </AdminScreen>
   );
 }

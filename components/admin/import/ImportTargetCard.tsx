@@ -1,31 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EntrySelect } from '@/components/admin/EntrySelect';
 import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/TextField';
-import { findById } from '@/domain/arrays';
 import { MAX_ABBR_LENGTH, MAX_FILTER_NAME_LENGTH } from '@/domain/filters';
-import { useAdminQuery } from '@/hooks/admin/use-admin-query';
-import type { ImportSession } from '@/hooks/admin/use-import';
+import { type ImportSession, NEW_SONGBOOK_ID } from '@/hooks/admin/use-import';
 import { layout } from '@/theme/layout';
 
-/** Contains a space, so that it equals no stored id. */
-const NEW_SONGBOOK_ID = 'new songbook';
-
-export function ImportTargetCard({
-  session: { options, changeOptions },
-}: {
-  session: ImportSession;
-}) {
+export function ImportTargetCard({ session }: { session: ImportSession }) {
+  const { options, songbooks, targetId, targetError, changeTarget, changeOptions } = session;
   const { t } = useTranslation();
-  const songbooks = useAdminQuery(['filters'], (api) => api.fetchFilters()).data?.songbooks ?? [];
-  const [targetId, setTargetId] = useState<string>();
-
-  function changeTarget(id: string) {
-    setTargetId(id);
-    changeOptions({ songbookAbbr: findById(songbooks, id)?.abbr ?? null, songbookName: null });
-  }
 
   const bindOption = (name: 'songbookName' | 'songbookAbbr' | 'language') => ({
     value: options[name] ?? '',
@@ -49,6 +33,7 @@ export function ImportTargetCard({
             <TextField
               label={t('fields.abbr')}
               hint={t('filters.abbrHint')}
+              error={targetError && t(`errors.${targetError}`)}
               autoCapitalize="characters"
               autoCorrect={false}
               {...bindOption('songbookAbbr')}

@@ -30,7 +30,14 @@ export function RearrangeRow({
   return (
     <RowWithActions
       isHighlighted={isHighlighted}
-      row={<HymnRow testID="rearrange-row" hymn={hymn} isNumberOnly onPress={onPress} />}
+      row={
+        <HymnRow
+          testID="rearrange-row"
+          hymn={hymn}
+          isNumberOnly
+          onPress={isMovable ? onPress : undefined}
+        />
+      }
     >
       {/* Keyboards and screen readers press the row instead, which asks for a number. */}
       <Pressable

@@ -21,7 +21,7 @@ export function RearrangeScreen() {
 function RearrangeTool({ title, songbook, hymns, songbookSelect }: SongbookToolProps) {
   const { t } = useTranslation();
   const { publishMove, isPublishing, failure } = useMoves();
-  const [move, setMove] = useState<HymnMove | null>(null);
+  const [move, setMove] = useState<(HymnMove & { isTyped?: boolean }) | null>(null);
   /** The text that the dialog's "from" field opens with, or null while the dialog is closed. */
   const [dialogSource, setDialogSource] = useState<string | null>(null);
 
@@ -30,7 +30,10 @@ function RearrangeTool({ title, songbook, hymns, songbookSelect }: SongbookToolP
     : { before: {}, after: {} };
   const changeCount = Object.keys(plan.after).length;
   const movedHymn = changeCount > 0 ? findById(hymns, move?.hymnId) : undefined;
+  // A typed move may lie far outside the visible rows, so its preview lists only what changes.
+  const showsOnlyChanges = Boolean(movedHymn && move?.isTyped);
   const rows = hymns
+    .filter(({ id }) => !showsOnlyChanges || id in plan.after)
     .map((hymn) => ({
       ...hymn,
       storedNumber: hymn.number,
@@ -59,6 +62,7 @@ function RearrangeTool({ title, songbook, hymns, songbookSelect }: SongbookToolP
   return (
     <AdminScreen title={title} background="page" failure={failure}>
       <DragList
+        key={showsOnlyChanges ? 'changes' : 'all'}
         data={rows}
         keyExtractor={(hymn) => hymn.id}
         onReordered={dropHymn}
@@ -93,7 +97,7 @@ function RearrangeTool({ title, songbook, hymns, songbookSelect }: SongbookToolP
         <MoveToNumberDialog
           hymns={hymns}
           initialSource={dialogSource}
-          onSubmit={setMove}
+          onSubmit={(typedMove) => setMove({ ...typedMove, isTyped: true })}
           onClose={() => setDialogSource(null)}
         />
       )}
