@@ -78,6 +78,8 @@ export default defineConfig([
   },
   // Biome checks effect dependencies. Delete this once Expo's plugin knows `useEffectEvent`.
   { rules: { 'react-hooks/exhaustive-deps': 'off' } },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['test/e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   ...APP_LAYERS.map((layer, index) =>
     restrictImports(layer, [...APP_LAYERS.slice(0, index), 'server'])
   ),

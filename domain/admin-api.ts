@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { filtersSchema } from './filters';
 import { hymnInputSchema, hymnNumberSchema, hymnSchema } from './hymn';
-import { boardInputSchema, boardSchema } from './setlist';
+import { boardInputSchema } from './setlist';
 import { metaSchema } from './sync-api';
 import { idSchema, reportAs } from './text';
 
 /** The `version` of the resource that the editor loaded, or null to create the resource. */
 const baseVersionSchema = z.int32(reportAs('invalid_value')).nullable().default(null);
 
-/** Response of every write; the whole response of a DELETE and of `POST /hymns/moves`. */
+/** What the response of every write holds. */
 export const writeResponseSchema = z.object({ meta: metaSchema });
 
 /** `PUT /hymns/:id`. `DELETE /hymns/:id` takes `baseVersion` as a query parameter. */
@@ -17,11 +17,9 @@ export const saveHymnResponseSchema = writeResponseSchema.extend({ hymn: hymnSch
 
 /** `PUT /filters`. `base` holds the lists as the editor loaded them. */
 export const saveFiltersRequestSchema = filtersSchema.extend({ base: filtersSchema });
-export const saveFiltersResponseSchema = writeResponseSchema.extend({ filters: filtersSchema });
 
 /** `PUT /boards/:id`. `DELETE /boards/:id` takes `baseVersion` as a query parameter. */
 export const saveBoardRequestSchema = boardInputSchema.extend({ baseVersion: baseVersionSchema });
-export const saveBoardResponseSchema = writeResponseSchema.extend({ board: boardSchema });
 
 /** Hymn id to hymn number. */
 export const numberMapSchema = z.record(idSchema, hymnNumberSchema);
@@ -49,7 +47,6 @@ export const catalogEntrySchema = hymnSchema.pick({
   version: true,
 });
 
-export type WriteResponse = z.infer<typeof writeResponseSchema>;
 export type SaveHymnRequest = z.output<typeof saveHymnRequestSchema>;
 export type SaveFiltersRequest = z.output<typeof saveFiltersRequestSchema>;
 export type SaveBoardRequest = z.output<typeof saveBoardRequestSchema>;

@@ -11,7 +11,7 @@ export function parseCalendarDate(date: string): Date {
   return new Date(year, month - 1, day, 12);
 }
 
-export function addDays(date: string, dayCount: number): string {
+function addDays(date: string, dayCount: number): string {
   const time = parseCalendarDate(date);
   time.setDate(time.getDate() + dayCount);
   return formatCalendarDate(time);

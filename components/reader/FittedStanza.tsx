@@ -40,7 +40,12 @@ export function FittedStanza({ lines, area, style }: FittedStanzaProps) {
   const [isFitted, setIsFitted] = useState(false);
 
   function adjustFontSize(measured: Size) {
-    if (fontSize === null) return setFontSize(estimateFontSize(lines.join(' '), measured, area));
+    if (fontSize === null) {
+      const estimate = estimateFontSize(lines.join(' '), measured, area);
+      // Text that does not wrap scales exactly, so it needs no second measurement.
+      setIsFitted((measured.width * estimate) / PROBE_FONT_SIZE <= area.width);
+      return setFontSize(estimate);
+    }
     if (measured.height <= area.height || fontSize <= MIN_FONT_SIZE) return setIsFitted(true);
     // The height of wrapped text grows with the square of the font size.
     setFontSize(

@@ -61,7 +61,15 @@ export function LongList<Item>(props: LongListProps<Item>) {
     <div
       ref={scrollerRef}
       onTouchMove={() => Keyboard.dismiss()}
-      style={{ flex: 1, minHeight: 0, overflow: 'hidden auto', overflowAnchor: 'none' }}
+      // Without `contain`, a list in a sheet that is not yet measured would render every row.
+      style={{
+        flex: 1,
+        minHeight: 0,
+        contain: 'strict',
+        willChange: 'scroll-position',
+        overflow: 'hidden auto',
+        overflowAnchor: 'none',
+      }}
     >
       <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
         {props.ListHeaderComponent}

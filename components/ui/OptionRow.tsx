@@ -21,6 +21,11 @@ interface OptionRowProps {
 
 export function OptionRow({ isChecked, ...props }: OptionRowProps) {
   return (
-    <MenuRow {...props} aria-checked={isChecked} icon={getOptionIcon(props.role, isChecked)} />
+    <MenuRow
+      testID="option-row"
+      {...props}
+      aria-checked={isChecked}
+      icon={getOptionIcon(props.role, isChecked)}
+    />
   );
 }

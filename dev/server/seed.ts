@@ -11,7 +11,7 @@ import { readFilters } from '@/server/library/filters';
 import { writeHymns } from '@/server/library/hymn-writes';
 import { readHymns } from '@/server/library/hymns';
 import { readMeta } from '@/server/library/meta';
-import { publish } from '@/server/library/publish';
+import { publishVersion } from '@/server/library/publish';
 import { getTunePath } from './static-files';
 
 const SAMPLE_DIRECTORY = fileURLToPath(new URL('../songbooks', import.meta.url));
@@ -24,7 +24,7 @@ async function addSampleMedia(pool: Pool, origin: string): Promise<void> {
     [2, { audioUrl: origin + getTunePath('long-meter') }],
     [5, { audioUrl: origin + getTunePath('short-meter') }],
   ]);
-  await publish(pool, { kind: 'edit', adminId: null }, async (transaction) => {
+  await publishVersion(pool, { kind: 'edit', adminId: null }, async (transaction) => {
     const { songbooks } = await readFilters(transaction.client);
     const songbookIds = songbooks.filter(({ abbr }) => abbr === 'SB').map(({ id }) => id);
     const hymns = await readHymns(transaction.client, { songbookIds });

@@ -1,9 +1,10 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { formatVersionTag } from '@/domain/sync-api';
 import type { AdminApi } from '@/lib/api/admin-api';
 import type { AdminLibrary } from '@/services/admin/admin-library';
 import { useAdminApi } from './use-admin-api';
 
-export const ADMIN_QUERY_KEY = 'admin';
+const ADMIN_QUERY_KEY = 'admin';
 
 export function useAdminQuery<Result>(
   key: unknown[],
@@ -33,10 +34,15 @@ export function usePagedAdminQuery<Page>(
   });
 }
 
+/** Each screen checks the version, and downloads the catalog only if that has changed. */
 export function useAdminLibrary() {
+  const queryClient = useQueryClient();
   return useAdminQuery(['library'], async (api): Promise<AdminLibrary> => {
+    const versionTag = formatVersionTag(await api.fetchMeta());
+    const cachedLibrary = queryClient.getQueryData<AdminLibrary>([ADMIN_QUERY_KEY, 'library']);
+    if (cachedLibrary?.versionTag === versionTag) return cachedLibrary;
     const [catalog, filters] = await Promise.all([api.fetchCatalog(), api.fetchFilters()]);
-    return { catalog, ...filters };
+    return { versionTag, catalog, ...filters };
   });
 }
 

@@ -3,7 +3,7 @@ import { ERROR_MESSAGES, type ErrorCode, type ErrorResponse } from '@/domain/err
 
 type ErrorDetails = Partial<Omit<ErrorResponse['error'], 'code'>>;
 
-/** A refusal that the client can act on. Thrown inside `publish`, it rolls the write back. */
+/** A refusal that the client can act on. Thrown inside `publishVersion`, it rolls the write back. */
 export class ApiError extends Error {
   readonly status: ContentfulStatusCode;
   readonly body: ErrorResponse;

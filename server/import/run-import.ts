@@ -6,7 +6,7 @@ import { ApiError } from '@/server/http/api-error';
 import { writeFilters } from '@/server/library/filter-writes';
 import { writeHymns } from '@/server/library/hymn-writes';
 import { readMeta } from '@/server/library/meta';
-import { type PublishTransaction, publish } from '@/server/library/publish';
+import { type PublishTransaction, publishVersion } from '@/server/library/publish';
 import { type HymnWrite, listChangedFields } from './plan/merge-hymn';
 import { type ImportPlan, planImport } from './plan/plan-import';
 import { describePlan } from './plan/preview';
@@ -82,15 +82,20 @@ export async function publishImport(
   { adminId, baseVersion }: PublishRequest
 ): Promise<ImportOutcome> {
   const files = await readFiles(inputs, settings);
-  const { meta, result } = await publish(pool, { kind: 'import', adminId }, async (transaction) => {
-    const currentVersion = transaction.version - 1;
-    if (currentVersion !== (baseVersion ?? currentVersion)) throw new ApiError(409, 'stale_state');
-    const plan = await planImport(transaction.client, files, settings);
-    const preview = await describePlan(plan, currentVersion);
-    assertResolved(preview);
-    await writePlan(transaction, plan);
-    return preview;
-  });
+  const { meta, result } = await publishVersion(
+    pool,
+    { kind: 'import', adminId },
+    async (transaction) => {
+      const currentVersion = transaction.version - 1;
+      if (currentVersion !== (baseVersion ?? currentVersion))
+        throw new ApiError(409, 'stale_state');
+      const plan = await planImport(transaction.client, files, settings);
+      const preview = await describePlan(plan, currentVersion);
+      assertResolved(preview);
+      await writePlan(transaction, plan);
+      return preview;
+    }
+  );
   return { meta, preview: result };
 }
 

@@ -70,7 +70,7 @@ async function insertPublication(transaction: PublishTransaction, options: Publi
  * Runs `write` in one transaction while no other write runs, and raises the library version by 1
  * if it changed anything. If `write` rejects, nothing changes. Readers are never blocked.
  */
-export function publish<Result>(
+export function publishVersion<Result>(
   pool: Pool,
   options: PublishOptions,
   write: (transaction: PublishTransaction) => Promise<Result>

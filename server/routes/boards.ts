@@ -12,7 +12,7 @@ import {
 import { assertBaseVersion } from '@/server/library/base-version';
 import { deleteBoard, writeBoard } from '@/server/library/board-writes';
 import { findBoard } from '@/server/library/boards';
-import { publish } from '@/server/library/publish';
+import { publishVersion } from '@/server/library/publish';
 
 export function createBoardRoutes(pool: Pool) {
   const routes = new Hono<AdminEnv>();
@@ -21,7 +21,7 @@ export function createBoardRoutes(pool: Pool) {
   routes.put('/boards/:id', limitResourceBody, validateIdParam, validateBoard, async (context) => {
     const { id } = context.req.valid('param');
     const { baseVersion, ...input } = context.req.valid('json');
-    const { meta, result: board } = await publish(
+    const { meta, result: board } = await publishVersion(
       pool,
       { kind: 'board', adminId: context.var.admin.id },
       async (transaction) => {
@@ -35,7 +35,7 @@ export function createBoardRoutes(pool: Pool) {
 
   routes.delete('/boards/:id', validateIdParam, validateBaseVersion, async (context) => {
     const adminId = context.var.admin.id;
-    const { meta } = await publish(pool, { kind: 'board', adminId }, async (transaction) => {
+    const { meta } = await publishVersion(pool, { kind: 'board', adminId }, async (transaction) => {
       const storedBoard = await findBoard(transaction.client, context.req.valid('param').id);
       if (!storedBoard) throw new ApiError(404, 'not_found');
       assertBaseVersion(storedBoard, context.req.valid('query').baseVersion);

@@ -13,7 +13,7 @@ import {
 import { diffFilters } from '@/server/library/filter-diff';
 import { writeFilters } from '@/server/library/filter-writes';
 import { readFilters } from '@/server/library/filters';
-import { publish } from '@/server/library/publish';
+import { publishVersion } from '@/server/library/publish';
 import { retireSongbook } from '@/server/library/retire-songbook';
 
 export function createFilterRoutes(pool: Pool) {
@@ -21,7 +21,7 @@ export function createFilterRoutes(pool: Pool) {
 
   routes.put('/filters', limitListBody, validateJson(saveFiltersRequestSchema), async (context) => {
     const { base, ...input } = context.req.valid('json');
-    const { meta, result: filters } = await publish(
+    const { meta, result: filters } = await publishVersion(
       pool,
       { kind: 'filters', adminId: context.var.admin.id },
       async (transaction) => {
@@ -45,7 +45,7 @@ export function createFilterRoutes(pool: Pool) {
       const { id } = context.req.valid('param');
       const { hymnCount } = context.req.valid('json');
       const adminId = context.var.admin.id;
-      const { meta } = await publish(pool, { kind: 'retire', adminId }, (transaction) =>
+      const { meta } = await publishVersion(pool, { kind: 'retire', adminId }, (transaction) =>
         retireSongbook(transaction, id, hymnCount)
       );
       return context.json({ meta });

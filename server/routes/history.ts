@@ -17,7 +17,7 @@ import {
   validateQuery,
   versionParamSchema,
 } from '@/server/http/validation';
-import { publish } from '@/server/library/publish';
+import { publishVersion } from '@/server/library/publish';
 
 const CHANGES_PER_PAGE = 50;
 
@@ -51,7 +51,7 @@ export function createHistoryRoutes(pool: Pool) {
 
   routes.post('/:version/revert', validateVersion, async (context) => {
     const { version } = context.req.valid('param');
-    const { meta } = await publish(
+    const { meta } = await publishVersion(
       pool,
       { kind: 'revert', adminId: context.var.admin.id, sourceVersion: version },
       (transaction) => revertPublication(transaction, version)
@@ -66,7 +66,7 @@ export function createHistoryRoutes(pool: Pool) {
     validateJson(restoreRequestSchema),
     async (context) => {
       const params = context.req.valid('param');
-      const { meta, result } = await publish(
+      const { meta, result } = await publishVersion(
         pool,
         { kind: 'restore', adminId: context.var.admin.id, sourceVersion: params.version },
         (transaction) => restoreHymn(transaction, params, context.req.valid('json'))

@@ -14,7 +14,7 @@ import {
 import { assertBaseVersion } from '@/server/library/base-version';
 import { deleteHymns } from '@/server/library/hymn-writes';
 import { findHymn, readCatalog, requireHymn } from '@/server/library/hymns';
-import { publish } from '@/server/library/publish';
+import { publishVersion } from '@/server/library/publish';
 import { saveHymn } from '@/server/library/save-hymn';
 
 export function createHymnRoutes(pool: Pool) {
@@ -33,7 +33,7 @@ export function createHymnRoutes(pool: Pool) {
   routes.put('/hymns/:id', limitResourceBody, validateIdParam, validateHymn, async (context) => {
     const { id } = context.req.valid('param');
     const { baseVersion, ...input } = context.req.valid('json');
-    const { meta, result: hymn } = await publish(
+    const { meta, result: hymn } = await publishVersion(
       pool,
       { kind: baseVersion === null ? 'create' : 'edit', adminId: context.var.admin.id },
       async (transaction) => {
@@ -48,10 +48,14 @@ export function createHymnRoutes(pool: Pool) {
     const { id } = context.req.valid('param');
     const { baseVersion } = context.req.valid('query');
     const adminId = context.var.admin.id;
-    const { meta } = await publish(pool, { kind: 'delete', adminId }, async (transaction) => {
-      assertBaseVersion(await requireHymn(transaction.client, id), baseVersion);
-      await deleteHymns(transaction, [id]);
-    });
+    const { meta } = await publishVersion(
+      pool,
+      { kind: 'delete', adminId },
+      async (transaction) => {
+        assertBaseVersion(await requireHymn(transaction.client, id), baseVersion);
+        await deleteHymns(transaction, [id]);
+      }
+    );
     return context.json({ meta });
   });
 

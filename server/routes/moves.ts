@@ -9,7 +9,7 @@ import {
   validateJson,
 } from '@/server/http/validation';
 import { applyMove, transferHymn } from '@/server/library/moves';
-import { publish } from '@/server/library/publish';
+import { publishVersion } from '@/server/library/publish';
 
 export function createMoveRoutes(pool: Pool) {
   const routes = new Hono<AdminEnv>();
@@ -17,7 +17,7 @@ export function createMoveRoutes(pool: Pool) {
   routes.post('/hymns/moves', limitListBody, validateJson(moveRequestSchema), async (context) => {
     const move = context.req.valid('json');
     const adminId = context.var.admin.id;
-    const { meta } = await publish(pool, { kind: move.type, adminId }, (transaction) =>
+    const { meta } = await publishVersion(pool, { kind: move.type, adminId }, (transaction) =>
       applyMove(transaction, move)
     );
     return context.json({ meta });
@@ -31,7 +31,7 @@ export function createMoveRoutes(pool: Pool) {
     async (context) => {
       const { id } = context.req.valid('param');
       const { songbookId } = context.req.valid('json');
-      const { meta, result: number } = await publish(
+      const { meta, result: number } = await publishVersion(
         pool,
         { kind: 'transfer', adminId: context.var.admin.id },
         (transaction) => transferHymn(transaction, id, songbookId)

@@ -6,6 +6,8 @@ import { findLowestFreeNumber } from '@/domain/numbering';
 
 /** The server's hymns, without lyrics, and its filter lists. */
 export interface AdminLibrary extends Filters {
+  /** The lists are from this version or a later one. */
+  versionTag: string;
   catalog: CatalogEntry[];
 }
 

@@ -15,10 +15,11 @@ export async function readFilters(database: SqlExecutor): Promise<Filters> {
 }
 
 const USAGE_QUERIES: Record<FilterKind, string> = {
-  songbooks: 'SELECT songbook_id AS id FROM hymns',
-  languages: 'SELECT language_id AS id FROM hymns',
-  categories: 'SELECT category_id AS id FROM hymn_categories JOIN hymns ON row_id = hymn_row_id',
+  songbooks: 'SELECT songbook_id AS id, row_id FROM hymns',
+  languages: 'SELECT language_id AS id, row_id FROM hymns',
+  categories: 'SELECT category_id AS id, hymn_row_id AS row_id FROM hymn_categories',
 };
+const IN_SONGBOOK = 'WHERE row_id IN (SELECT row_id FROM hymns WHERE songbook_id = ?)';
 
 /** Returns the entries of one list that hymns use, within `songbookId` unless it is null. */
 export function listUsedFilterEntries(
@@ -30,7 +31,7 @@ export function listUsedFilterEntries(
     `SELECT entry.id, entry.name, usage.hymnCount
      FROM (
        SELECT id, count(*) AS hymnCount
-       FROM (${USAGE_QUERIES[kind]} ${songbookId === null ? '' : 'WHERE songbook_id = ?'})
+       FROM (${USAGE_QUERIES[kind]}) ${songbookId === null ? '' : IN_SONGBOOK}
        GROUP BY id
      ) usage
      JOIN ${kind} entry ON entry.id = usage.id

@@ -27,7 +27,7 @@ function filterByName<Entry extends { nameKey: string }>(entries: Entry[], phras
   );
 }
 
-export function createPhraseResults(
+function createPhraseResults(
   rows: (HymnRow & { text: string })[],
   field: SearchField,
   phrase: string

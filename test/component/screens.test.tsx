@@ -5,39 +5,39 @@ import { SETLIST } from './support/library';
 import { setWindowSize, TABLET_WINDOW } from './support/phone';
 import { launchApp, openScreen, signInAsAdmin } from './support/test-app';
 
-const byTestId = (testId: string) => () => screen.findAllByTestId(testId);
-const byText = (text: string | RegExp) => () => screen.findAllByText(text);
+const createTestIdFinder = (testId: string) => () => screen.findAllByTestId(testId);
+const createTextFinder = (text: string | RegExp) => () => screen.findAllByText(text);
 
 /** Each path, with a query for content that appears only once the screen has loaded. */
 const READER_SCREENS = {
-  '/': byTestId('board-entry'),
-  '/search': byText(en.search.prompt),
-  '/favorites': byText(en.favorites.empty),
-  '/more': byText(/2 hymns/),
-  '/settings': byTestId('font-slider'),
-  '/indexes': byTestId('index-row'),
-  '/hymn/hymn-1': byTestId('reader-related'),
-  '/present/hymn-1': byTestId('present-position'),
-  '/lists/list-1': byTestId('list-entry'),
-  [`/list?payload=${encodeSetlistPayload(SETLIST)}`]: byText(en.lists.saveShared),
-  '/sign-in': byTestId('sign-in-google'),
-  '/unknown': byText(en.notFound.title),
+  '/': createTestIdFinder('board-entry'),
+  '/search': createTextFinder(en.search.prompt),
+  '/favorites': createTextFinder(en.favorites.empty),
+  '/more': createTextFinder(/2 hymns/),
+  '/settings': createTestIdFinder('font-slider'),
+  '/indexes': createTestIdFinder('index-row'),
+  '/hymn/hymn-1': createTestIdFinder('reader-related'),
+  '/present/hymn-1': createTestIdFinder('present-position'),
+  '/lists/list-1': createTestIdFinder('list-entry'),
+  [`/list?payload=${encodeSetlistPayload(SETLIST)}`]: createTextFinder(en.lists.saveShared),
+  '/sign-in': createTestIdFinder('sign-in-google'),
+  '/unknown': createTextFinder(en.notFound.title),
 };
 
 const ADMIN_SCREENS = {
-  '/admin': byTestId('admin-row'),
-  '/admin/hymn/hymn-1': byTestId('editor-lyrics'),
-  '/admin/swap': byText('The Lantern'),
-  '/admin/rearrange': byTestId('rearrange-row'),
-  '/admin/transfer': byText('The Lantern'),
-  '/admin/filters': byTestId('filter-entry'),
-  '/admin/boards': byText(SETLIST.name),
-  '/admin/boards/board-1': byTestId('list-entry'),
-  '/admin/import': byText(en.import.chooseFiles),
-  '/admin/export': byText(en.export.formats.json),
-  '/admin/history': byTestId('history-row'),
-  '/admin/history/1': byTestId('diff-added'),
-  '/admin/retire': byText(en.retire.hint),
+  '/admin': createTestIdFinder('admin-row'),
+  '/admin/hymn/hymn-1': createTestIdFinder('editor-lyrics'),
+  '/admin/swap': createTextFinder('The Lantern'),
+  '/admin/rearrange': createTestIdFinder('rearrange-row'),
+  '/admin/transfer': createTextFinder('The Lantern'),
+  '/admin/filters': createTestIdFinder('filter-entry'),
+  '/admin/boards': createTextFinder(SETLIST.name),
+  '/admin/boards/board-1': createTestIdFinder('list-entry'),
+  '/admin/import': createTextFinder(en.import.chooseFiles),
+  '/admin/export': createTextFinder(en.export.formats.json),
+  '/admin/history': createTestIdFinder('history-row'),
+  '/admin/history/1': createTestIdFinder('diff-added'),
+  '/admin/retire': createTextFinder(en.retire.hint),
 };
 
 /** Browsers render these, and React Native does not. */

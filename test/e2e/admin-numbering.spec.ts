@@ -4,20 +4,20 @@ import { expect, test } from './support/fixtures';
 test.use({ viewport: WIDE_VIEWPORT });
 test.beforeEach(({ app }) => app.signInAt('/admin'));
 
-async function tickHymns(app, numbers) {
+async function selectHymnsToSwap(app, numbers) {
   await app.pressButton('Swap');
   for (const number of numbers)
     await app.page.getByRole('checkbox', { name: `SB ${number},` }).click();
 }
 
 async function swapHymns(app, numbers) {
-  await tickHymns(app, numbers);
+  await selectHymnsToSwap(app, numbers);
   await app.pressButton('Confirm');
   await app.expectToast('Numbers swapped.');
 }
 
 test('acceptance 8: ticking a third hymn clears the first two', async ({ app, page }) => {
-  await tickHymns(app, [1, 2, 3]);
+  await selectHymnsToSwap(app, [1, 2, 3]);
   await expect(page.getByRole('checkbox', { checked: true })).toHaveAccessibleName(/^SB 3,/);
 });
 

@@ -35,7 +35,7 @@ async function createRemovedAdminToken(email) {
   const { server, reader } = fixture;
   await addAdmin(server.pool, email);
   const request = await server.createSignInRequest({ sub: email, email });
-  const { token } = (await reader.send('POST', '/auth/google', request)).body;
+  const { token } = (await reader.sendRequest('POST', '/auth/google', request)).body;
   await removeAdmin(server.pool, email);
   return token;
 }
@@ -51,7 +51,7 @@ async function signToken(claims, secret = fixture.server.services.sessionSecret)
 }
 
 function requestCatalog(token) {
-  return createApiClient(fixture.server.url, token).send('GET', '/catalog');
+  return createApiClient(fixture.server.url, token).sendRequest('GET', '/catalog');
 }
 
 test('every route but the public ones answers 401 without a token', async () => {

@@ -46,7 +46,7 @@ describe.each([
 });
 
 test.each(['{"title":', ''])('the body %j is refused as broken JSON', async (body) => {
-  const response = await fixture.admin.send('PUT', '/hymns/hymn-1', body);
+  const response = await fixture.admin.sendRequest('PUT', '/hymns/hymn-1', body);
   await expectRefusal(response, 400, { code: 'invalid_json' });
 });
 
@@ -65,7 +65,7 @@ test.each([
   ['GET', '/history/1?offset=-1', 'offset'],
   ['POST', '/history/latest/revert', 'version'],
 ])('%s %s is refused for its %s', async (method, path, field) => {
-  await expectRefusal(await fixture.admin.send(method, path), 400, { field });
+  await expectRefusal(await fixture.admin.sendRequest(method, path), 400, { field });
 });
 
 test.each([
@@ -78,7 +78,9 @@ test.each([
   ['POST', '/history/9/revert', undefined],
   ['POST', '/history/1/hymns/hymn-1/restore', { baseVersion: 1 }],
 ])('%s %s is not found', async (method, path, body) => {
-  await expectRefusal(await fixture.admin.send(method, path, body), 404, { code: 'not_found' });
+  await expectRefusal(await fixture.admin.sendRequest(method, path, body), 404, {
+    code: 'not_found',
+  });
 });
 
 test.each([
@@ -105,7 +107,11 @@ test.each([
     // A new id and number each time, so that a valid value reaches the database.
     const number = 100 + requestCount++;
     const body = { ...validBody, number, [field]: value };
-    const { status } = await fixture.admin.send(method, path.replace('new', `new-${number}`), body);
+    const { status } = await fixture.admin.sendRequest(
+      method,
+      path.replace('new', `new-${number}`),
+      body
+    );
     expect(status).toBeLessThan(500);
   });
   await fc.assert(property, { seed: 4, numRuns: 60 });

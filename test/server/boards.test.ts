@@ -11,7 +11,7 @@ test('a new board reaches a device through the changes, without any hymn', async
 
 test('taking the last board down sends an empty list', async () => {
   const { meta } = (await fixture.admin.saveBoard(BOARD)).body;
-  await fixture.admin.send('DELETE', '/boards/sunday?baseVersion=2');
+  await fixture.admin.sendRequest('DELETE', '/boards/sunday?baseVersion=2');
   expect((await fixture.reader.getChanges(meta)).body.boards).toEqual([]);
 });
 
@@ -23,7 +23,7 @@ test('saving an unchanged board publishes nothing', async () => {
 test('a board that changed since it was loaded is not deleted', async () => {
   const { board } = (await fixture.admin.saveBoard(BOARD)).body;
   await fixture.admin.saveBoard({ ...board, name: 'Evensong' });
-  const response = await fixture.admin.send('DELETE', '/boards/sunday?baseVersion=2');
+  const response = await fixture.admin.sendRequest('DELETE', '/boards/sunday?baseVersion=2');
   expectError(response, 409, { code: 'stale_state', current: { name: 'Evensong' } });
 });
 

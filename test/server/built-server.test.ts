@@ -120,20 +120,20 @@ test('the server recovers by itself when PostgreSQL restarts under load', async 
   const clients = Array.from({ length: 4 }, async () => {
     while (isRunning) {
       statuses.push((await admin.saveHymn(buildHymn(nextNumber++))).status);
-      statuses.push((await admin.send('GET', '/hymns')).status);
+      statuses.push((await admin.sendRequest('GET', '/hymns')).status);
     }
   });
 
   await waitUntil(() => statuses.length >= 20);
   await proxy.stop();
-  const healthDuringOutage = await admin.send('GET', '/health');
+  const healthDuringOutage = await admin.sendRequest('GET', '/health');
   await proxy.restart();
   isRunning = false;
   await Promise.all(clients);
 
   expect(new Set([...statuses, healthDuringOutage.status])).toEqual(new Set([200, 503]));
-  const { version } = await admin.read('/health');
-  expect(await admin.read('/hymns')).toHaveLength(5 + version - 1);
+  const { version } = await admin.readJson('/health');
+  expect(await admin.readJson('/hymns')).toHaveLength(5 + version - 1);
 });
 
 test("the log holds neither a reader's address nor what they open", async () => {
@@ -141,9 +141,9 @@ test("the log holds neither a reader's address nor what they open", async () => 
   const server = await startBuiltServer({ DATABASE_URL: proxy.url, TRUSTED_PROXY_COUNT: '1' });
   const reader = createApiClient(server.url);
   const headers = { 'X-Forwarded-For': '192.0.2.44' };
-  await reader.send('GET', '/hymn/hymn-3', undefined, headers);
+  await reader.sendRequest('GET', '/hymn/hymn-3', undefined, headers);
   await proxy.stop();
-  await reader.send('GET', '/hymns', undefined, headers);
+  await reader.sendRequest('GET', '/hymns', undefined, headers);
   await server.stop();
   expect(server.logLines.join()).toContain('GET /hymns');
   expect(server.logLines.join()).not.toMatch(/192\.0\.2\.44|hymn-3/);

@@ -39,13 +39,13 @@ async function runClient(clientIndex) {
   let undoMove;
 
   for (const [operationIndex, { type, hymnIndex, offset }] of operations.entries()) {
-    const catalog = await client.read('/catalog');
+    const catalog = await client.readJson('/catalog');
     // Only one client transfers each hymn, so that every accepted transfer changes something.
     const hymn = catalog.find(
       ({ id }) => id === `hymn-${hymnIndex * CLIENT_COUNT + clientIndex + 1}`
     );
     if (type === 'edit') {
-      const loaded = await client.read(`/hymns/${catalog[hymnIndex + offset].id}`);
+      const loaded = await client.readJson(`/hymns/${catalog[hymnIndex + offset].id}`);
       const line = `<${clientIndex}:${operationIndex}>`;
       const response = await client.saveHymn({ ...loaded, lyrics: `${loaded.lyrics}\n${line}` });
       results.push({ type, line, ...response });
@@ -76,7 +76,7 @@ test('twenty clients on two servers lose no hymn, no edit and no version', async
 });
 
 test('of two admins who save the same hymn, one is shown the text of the other', async () => {
-  const loaded = await fixture.admin.read('/hymns/hymn-1');
+  const loaded = await fixture.admin.readJson('/hymns/hymn-1');
   const responses = await Promise.all([
     fixture.admin.saveHymn({ ...loaded, title: 'Dawn' }),
     otherAdmin.saveHymn({ ...loaded, title: 'Dusk' }),
@@ -97,7 +97,7 @@ test('a swap planned before an edit keeps that edit', async () => {
   const [first, second] = await fixture.reader.read('/hymns');
   await fixture.admin.saveHymn({ ...first, title: 'Dawn' });
   await otherAdmin.moveHymns({ type: 'swap', songbookId: 'bay', ...planSwap(first, second) });
-  expect(await fixture.admin.read('/hymns/hymn-1')).toMatchObject({ title: 'Dawn', number: 2 });
+  expect(await fixture.admin.readJson('/hymns/hymn-1')).toMatchObject({ title: 'Dawn', number: 2 });
 });
 
 test('two transfers into the same gap get different numbers', async () => {
@@ -110,7 +110,7 @@ test('two transfers into the same gap get different numbers', async () => {
 });
 
 test('a write through one server shows at once in the cached download of the other', async () => {
-  await otherAdmin.read('/hymns');
+  await otherAdmin.readJson('/hymns');
   await fixture.admin.editHymn('hymn-1', { title: 'Dawn' });
-  expect((await otherAdmin.read('/hymns'))[0].title).toBe('Dawn');
+  expect((await otherAdmin.readJson('/hymns'))[0].title).toBe('Dawn');
 });

@@ -41,14 +41,14 @@ describe.each([
     ['/filters', FILTERS],
     ['/boards', []],
   ])('GET %s gives anyone the list and its version', async (path, expectedBody) => {
-    const { body, headers } = await reader.send('GET', path);
+    const { body, headers } = await reader.sendRequest('GET', path);
     expect(body).toMatchObject(expectedBody);
     expect(headers.get(VERSION_HEADER)).toBe(formatVersionTag(await reader.read('/meta')));
   });
 
   test('the catalog lists the hymns without their lyrics', async () => {
     const expectedEntries = catalogEntrySchema.array().parse(await reader.read('/hymns'));
-    expect(await admin.read('/catalog')).toEqual(expectedEntries);
+    expect(await admin.readJson('/catalog')).toEqual(expectedEntries);
   });
 
   test('the changes hold only what was written or deleted since a version', async () => {
@@ -74,7 +74,11 @@ describe.each([
   });
 
   test('signing in gives an admin a token that writes', async () => {
-    const response = await reader.send('POST', '/auth/google', await server.createSignInRequest());
+    const response = await reader.sendRequest(
+      'POST',
+      '/auth/google',
+      await server.createSignInRequest()
+    );
     const session = adminSessionSchema.parse(response.body);
     expect(session).toMatchObject({ email: ACCOUNTS.admin.email, isAdmin: true });
     expect((await createApiClient(server.url, session.token).moveHymns(SWAP)).status).toBe(200);
@@ -82,7 +86,9 @@ describe.each([
 
   test('an account that is not on the allow list cannot sign in', async () => {
     const request = await server.createSignInRequest(ACCOUNTS.visitor);
-    expectError(await reader.send('POST', '/auth/google', request), 403, { code: 'not_admin' });
+    expectError(await reader.sendRequest('POST', '/auth/google', request), 403, {
+      code: 'not_admin',
+    });
   });
 
   test('a write without a token is refused', async () => {
@@ -122,7 +128,7 @@ describe.each([
   test.each([
     ['save', () => admin.saveHymn({ ...HYMNS[0], version: 1 })],
     ['creation', () => admin.saveHymn(HYMNS[0])],
-    ['deletion', () => admin.send('DELETE', '/hymns/hymn-1?baseVersion=1')],
+    ['deletion', () => admin.sendRequest('DELETE', '/hymns/hymn-1?baseVersion=1')],
   ])('a stale %s is answered with the stored hymn', async (_description, write) => {
     const { hymn } = (await admin.editHymn('hymn-1', { title: 'Dawn' })).body;
     expectError(await write(), 409, { code: 'stale_state', current: hymn });
@@ -171,14 +177,14 @@ describe.each([
 
   test('a stale save of the filters is answered with the stored ones', async () => {
     const { filters } = (await admin.editFilters({ categories: [FILTERS.categories[0]] })).body;
-    const response = await admin.send('PUT', '/filters', { ...FILTERS, base: FILTERS });
+    const response = await admin.sendRequest('PUT', '/filters', { ...FILTERS, base: FILTERS });
     expectError(response, 409, { code: 'stale_state', current: filters });
   });
 
   test('a board is listed until it is deleted', async () => {
     await admin.saveBoard(BOARD);
     expect(await reader.read('/boards')).toEqual([{ ...BOARD, version: 2 }]);
-    await admin.send('DELETE', '/boards/sunday?baseVersion=2');
+    await admin.sendRequest('DELETE', '/boards/sunday?baseVersion=2');
     expect(await reader.read('/boards')).toEqual([]);
   });
 

@@ -14,7 +14,7 @@ import { expectError, setUpTestServer } from '@/test/support/test-server-fixture
 const fixture = setUpTestServer();
 
 function requestHymns(headers) {
-  return fixture.reader.send('GET', '/hymns', undefined, headers);
+  return fixture.reader.sendRequest('GET', '/hymns', undefined, headers);
 }
 
 test.each([

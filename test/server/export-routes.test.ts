@@ -75,5 +75,5 @@ test.each([
   ['songbookId=unknown', 404, 'not_found'],
   ['format=pdf', 400, 'invalid_value'],
 ])('%s answers %d', async (query, status, code) => {
-  expectError(await fixture.admin.send('GET', `/exports?${query}`), status, { code });
+  expectError(await fixture.admin.sendRequest('GET', `/exports?${query}`), status, { code });
 });

@@ -5,19 +5,19 @@ import { BOARD, expectError, setUpTestServer } from '@/test/support/test-server-
 const fixture = setUpTestServer(2);
 
 async function readPage(query = '') {
-  return historyPageSchema.parse(await fixture.admin.read(`/history${query}`));
+  return historyPageSchema.parse(await fixture.admin.readJson(`/history${query}`));
 }
 
 async function readDetail(version, query = '') {
-  return publicationDetailSchema.parse(await fixture.admin.read(`/history/${version}${query}`));
+  return publicationDetailSchema.parse(await fixture.admin.readJson(`/history/${version}${query}`));
 }
 
 function restoreHymn(version, request) {
-  return fixture.admin.send('POST', `/history/${version}/hymns/hymn-1/restore`, request);
+  return fixture.admin.sendRequest('POST', `/history/${version}/hymns/hymn-1/restore`, request);
 }
 
 function retireSongbook(hymnCount) {
-  return fixture.admin.send('POST', '/songbooks/bay/retire', { hymnCount });
+  return fixture.admin.sendRequest('POST', '/songbooks/bay/retire', { hymnCount });
 }
 
 describe('the history', () => {

@@ -29,7 +29,7 @@ test.each([
   ['its number and first line', { ...OTHER, number: 1, lyrics: `1. ${STORED.lyrics}` }],
 ])('a hymn that matches by %s is updated under its id', async (_, hymn) => {
   await client.importFiles(formatSongbookFile([hymn]));
-  expect(await fixture.admin.read(`/hymns/${STORED.id}`)).toMatchObject(hymn);
+  expect(await fixture.admin.readJson(`/hymns/${STORED.id}`)).toMatchObject(hymn);
 });
 
 test('a hymn keeps the fields that its file lacks', async () => {
@@ -37,7 +37,7 @@ test('a hymn keeps the fields that its file lacks', async () => {
   await fixture.admin.editHymn(STORED.id, { audioUrl });
   const lyrics = `${STORED.lyrics}\nAnd home`;
   await client.importFiles({ 'a.txt': `Hymn 1\n\n${lyrics}` }, INTO_STORED_SONGBOOK);
-  expect(await fixture.admin.read(`/hymns/${STORED.id}`)).toMatchObject({
+  expect(await fixture.admin.readJson(`/hymns/${STORED.id}`)).toMatchObject({
     ...STORED,
     audioUrl,
     lyrics,

@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 async function buildRearrange(id, targetNumber, songbookId = 'hills') {
-  const catalog = await fixture.admin.read('/catalog');
+  const catalog = await fixture.admin.readJson('/catalog');
   const hymns = catalog.filter((hymn) => hymn.songbookId === songbookId);
   return { type: 'rearrange', songbookId, ...planRearrange(hymns, id, targetNumber) };
 }

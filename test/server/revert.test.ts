@@ -27,11 +27,13 @@ async function importCarols() {
 }
 
 function retireBay() {
-  return fixture.admin.send('POST', '/songbooks/bay/retire', { hymnCount: 3 });
+  return fixture.admin.sendRequest('POST', '/songbooks/bay/retire', { hymnCount: 3 });
 }
 
 async function rearrangeBay() {
-  const hymns = (await fixture.admin.read('/catalog')).filter((hymn) => hymn.songbookId === 'bay');
+  const hymns = (await fixture.admin.readJson('/catalog')).filter(
+    (hymn) => hymn.songbookId === 'bay'
+  );
   const plan = planRearrange(hymns, 'hymn-1', 3);
   await fixture.admin.moveHymns({ type: 'rearrange', songbookId: 'bay', ...plan });
 }

@@ -18,7 +18,7 @@ async function connectToNewInstance(serviceOverrides) {
 
 function sendSignIn(request, forwardedFor) {
   const headers = forwardedFor ? { 'X-Forwarded-For': forwardedFor } : {};
-  return client.send('POST', '/auth/google', request, headers);
+  return client.sendRequest('POST', '/auth/google', request, headers);
 }
 
 async function signIn(claims, forwardedFor) {
@@ -130,13 +130,13 @@ describe('the rate limit', () => {
 
 test('the redirect address is under PUBLIC_URL, whatever host the request names', async () => {
   await connectToNewInstance({ publicUrl: 'https://hymns.example.org' });
-  const { redirectUri } = await client.read('/auth/config');
+  const { redirectUri } = await client.readJson('/auth/config');
   expect(redirectUri).toBe('https://hymns.example.org/auth/return');
 });
 
 test('a server without a Google client says so', async () => {
   await connectToNewInstance({ identityProvider: null });
-  expect((await client.read('/auth/config')).googleClientId).toBeNull();
+  expect((await client.readJson('/auth/config')).googleClientId).toBeNull();
   expectError(await signIn(), 404, { code: 'sign_in_not_configured' });
 });
 

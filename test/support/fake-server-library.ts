@@ -45,7 +45,7 @@ export function createFakeLibrary() {
   let current = EMPTY_SNAPSHOT;
 
   /** Replaces the given lists, and raises the version if that changes anything. */
-  function publish(content: Partial<LibraryContent>): Snapshot {
+  function publishVersion(content: Partial<LibraryContent>): Snapshot {
     const meta = { version: current.meta.version + 1, updatedAt: Date.now() };
     const { hymns, filters, boards } = { ...current, ...content };
     const next = {
@@ -72,5 +72,5 @@ export function createFakeLibrary() {
     };
   }
 
-  return { getSnapshot: () => current, publish, getChanges };
+  return { getSnapshot: () => current, publishVersion, getChanges };
 }

@@ -41,7 +41,7 @@ function upsertById<Item extends { id: string }>(items: NoInfer<Item>[], item: I
 }
 
 /** The admin routes of the fake server, without history, import and export. */
-export function createFakeAdminRoutes({ getSnapshot, publish }: FakeLibrary) {
+export function createFakeAdminRoutes({ getSnapshot, publishVersion }: FakeLibrary) {
   function getSongbookHymns(songbookId: string) {
     return getSnapshot().hymns.filter((hymn) => hymn.songbookId === songbookId);
   }
@@ -57,7 +57,7 @@ export function createFakeAdminRoutes({ getSnapshot, publish }: FakeLibrary) {
     if (getSongbookHymns(songbookId).some((other) => other.number === number && other.id !== id)) {
       throw new ApiError(409, 'duplicate_number', { field: 'number', params: { number } });
     }
-    const snapshot = publish({ hymns: upsertById(hymns, hymn) });
+    const snapshot = publishVersion({ hymns: upsertById(hymns, hymn) });
     return { meta: snapshot.meta, hymn: requireById(snapshot.hymns, id) };
   }
 
@@ -78,7 +78,7 @@ export function createFakeAdminRoutes({ getSnapshot, publish }: FakeLibrary) {
       const { hymns } = getSnapshot();
       const hymn = requireById(hymns, context.req.param('id'));
       assertBaseVersion(hymn, context.req.valid('query').baseVersion);
-      const { meta } = publish({ hymns: hymns.filter((other) => other !== hymn) });
+      const { meta } = publishVersion({ hymns: hymns.filter((other) => other !== hymn) });
       return context.json({ meta });
     })
     .post('/hymns/moves', validateJson(moveRequestSchema), (context) => {
@@ -91,7 +91,7 @@ export function createFakeAdminRoutes({ getSnapshot, publish }: FakeLibrary) {
         ...hymn,
         number: move.after[hymn.id] ?? hymn.number,
       }));
-      return context.json({ meta: publish({ hymns }).meta });
+      return context.json({ meta: publishVersion({ hymns }).meta });
     })
     .post('/hymns/:id/transfer', validateJson(transferRequestSchema), (context) => {
       const hymn = requireById(getSnapshot().hymns, context.req.param('id'));
@@ -113,20 +113,22 @@ export function createFakeAdminRoutes({ getSnapshot, publish }: FakeLibrary) {
           throw new ApiError(409, 'filter_in_use', { field: kind, params: { count, name } });
         }
       }
-      return context.json({ meta: publish({ filters }).meta, filters });
+      return context.json({ meta: publishVersion({ filters }).meta, filters });
     })
     .put('/boards/:id', validateJson(saveBoardRequestSchema), (context) => {
       const id = context.req.param('id');
       const { baseVersion, ...input } = context.req.valid('json');
       assertBaseVersion(findById(getSnapshot().boards, id), baseVersion);
-      const snapshot = publish({ boards: upsertById(getSnapshot().boards, { ...input, id }) });
+      const snapshot = publishVersion({
+        boards: upsertById(getSnapshot().boards, { ...input, id }),
+      });
       return context.json({ meta: snapshot.meta, board: requireById(snapshot.boards, id) });
     })
     .delete('/boards/:id', validateBaseVersion, (context) => {
       const { boards } = getSnapshot();
       const board = requireById(boards, context.req.param('id'));
       assertBaseVersion(board, context.req.valid('query').baseVersion);
-      const { meta } = publish({ boards: boards.filter((other) => other !== board) });
+      const { meta } = publishVersion({ boards: boards.filter((other) => other !== board) });
       return context.json({ meta });
     });
 }

@@ -55,7 +55,7 @@ function createSessionToken(): string {
 /** Starts an in-memory server on loopback. `content`, if given, is published as version 1. */
 export async function startFakeServer(content: Partial<LibraryContent> = {}) {
   const library = createFakeLibrary();
-  library.publish(content);
+  library.publishVersion(content);
   const adminUids = new Set([ACCOUNTS.admin.sub]);
   const accountsByCredential = new Map<string | undefined, Account>();
   let activeFault: Fault | null = null;

@@ -12,15 +12,16 @@ export async function startPostgresProxy(databaseUrl: string) {
     sockets.add(socket);
     pipeline(socket, connect({ ...target, noDelay: true }), socket, () => sockets.delete(socket));
   });
-  const listen = (proxyPort: number) => once(server.listen(proxyPort, '127.0.0.1'), 'listening');
-  await listen(0);
+  const listenOnPort = (proxyPort: number) =>
+    once(server.listen(proxyPort, '127.0.0.1'), 'listening');
+  await listenOnPort(0);
 
   const url = new URL(`postgres://127.0.0.1:${(server.address() as AddressInfo).port}/${database}`);
   url.username = user ?? '';
   url.password = password ?? '';
   return {
     url: url.href,
-    restart: () => listen(Number(url.port)),
+    restart: () => listenOnPort(Number(url.port)),
     async stop(): Promise<void> {
       for (const socket of sockets) socket.destroy();
       await new Promise((resolve) => server.close(resolve));

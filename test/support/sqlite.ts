@@ -1,6 +1,6 @@
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import { createSqlDatabase } from '@/lib/sqlite/sql-database';
-import type { SqlDatabase, SqliteDriver } from '@/lib/sqlite/types';
+import type { SqliteDriver } from '@/lib/sqlite/types';
 import { createMemoryFile, createWasmBackend } from '@/lib/sqlite/wasm-backend';
 
 // SQLite logs each failed statement, and tests provoke failures.
@@ -35,9 +35,4 @@ export function createMemoryDriver(): MemoryDriver {
       (await sqliteModule).capi.sqlite3_js_posix_create_file(path, new Uint8Array(content));
     },
   };
-}
-
-/** Returns an empty, unmigrated database on the web app's SQLite backend. */
-export async function openMemoryDatabase(): Promise<SqlDatabase> {
-  return (await createMemoryDriver().openDatabase()).database;
 }

@@ -1,7 +1,7 @@
 import { hymnInputSchema } from '@/domain/hymn';
 import { writeFilters } from '@/server/library/filter-writes';
 import { writeHymns } from '@/server/library/hymn-writes';
-import { publish } from '@/server/library/publish';
+import { publishVersion } from '@/server/library/publish';
 
 /** In the order of their foreign keys. */
 const LIBRARY_TABLES = [
@@ -40,7 +40,7 @@ export function buildHymn(number, fields = {}) {
 }
 
 export function publishWrite(pool, write) {
-  return publish(pool, { kind: 'import', adminId: null }, write);
+  return publishVersion(pool, { kind: 'import', adminId: null }, write);
 }
 
 export function publishHymns(pool, hymns) {

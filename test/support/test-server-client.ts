@@ -11,7 +11,7 @@ export type ApiClient = ReturnType<typeof createApiClient>;
 /** A client that returns every response, whatever its status. */
 export function createApiClient(serverUrl: string, token?: string) {
   /** A string `body` is sent as it is, and any other as JSON. */
-  async function send(method: string, path: string, body?: unknown, headers = {}) {
+  async function sendRequest(method: string, path: string, body?: unknown, headers = {}) {
     const response = await fetch(serverUrl + path, {
       method,
       headers: {
@@ -26,40 +26,43 @@ export function createApiClient(serverUrl: string, token?: string) {
   }
 
   /** Returns the body of a GET that must succeed. */
-  async function read(path: string) {
-    const { status, body } = await send('GET', path);
+  async function readJson(path: string) {
+    const { status, body } = await sendRequest('GET', path);
     if (status !== 200) throw new Error(`GET ${path} answered ${status}: ${JSON.stringify(body)}`);
     return body;
   }
 
   return {
-    send,
-    read,
+    sendRequest,
+    readJson,
     /** Saves on top of `hymn.version`, or creates the hymn if it has no version. */
     saveHymn: (hymn: Resource) =>
-      send('PUT', `/hymns/${hymn.id}`, { ...hymn, baseVersion: hymn.version }),
+      sendRequest('PUT', `/hymns/${hymn.id}`, { ...hymn, baseVersion: hymn.version }),
     async editHymn(id: string, fields: object) {
-      return this.saveHymn({ ...(await read(`/hymns/${id}`)), ...fields });
+      return this.saveHymn({ ...(await readJson(`/hymns/${id}`)), ...fields });
     },
     async deleteHymn(id: string) {
-      return send('DELETE', `/hymns/${id}?baseVersion=${(await read(`/hymns/${id}`)).version}`);
+      return sendRequest(
+        'DELETE',
+        `/hymns/${id}?baseVersion=${(await readJson(`/hymns/${id}`)).version}`
+      );
     },
     /** Replaces the lists in `lists` and keeps the others. */
     async editFilters(lists: object) {
-      const base = await read('/filters');
-      return send('PUT', '/filters', { ...base, ...lists, base });
+      const base = await readJson('/filters');
+      return sendRequest('PUT', '/filters', { ...base, ...lists, base });
     },
     saveBoard: (board: Resource) =>
-      send('PUT', `/boards/${board.id}`, { ...board, baseVersion: board.version }),
-    moveHymns: (move: object) => send('POST', '/hymns/moves', move),
+      sendRequest('PUT', `/boards/${board.id}`, { ...board, baseVersion: board.version }),
+    moveHymns: (move: object) => sendRequest('POST', '/hymns/moves', move),
     transferHymn: (id: string, songbookId: string) =>
-      send('POST', `/hymns/${id}/transfer`, { songbookId }),
-    revertVersion: (version: number) => send('POST', `/history/${version}/revert`),
+      sendRequest('POST', `/hymns/${id}/transfer`, { songbookId }),
+    revertVersion: (version: number) => sendRequest('POST', `/history/${version}/revert`),
     getChanges: ({ version, updatedAt }: Meta) =>
-      send('GET', `/changes?version=${version}&updatedAt=${updatedAt}`),
+      sendRequest('GET', `/changes?version=${version}&updatedAt=${updatedAt}`),
     /** Returns the numbers in a songbook, by hymn id. */
     async readNumbers(songbookId: string) {
-      const catalog: CatalogEntry[] = await read('/catalog');
+      const catalog: CatalogEntry[] = await readJson('/catalog');
       const hymns = catalog.filter((hymn) => hymn.songbookId === songbookId);
       return Object.fromEntries(hymns.map((hymn) => [hymn.id, hymn.number]));
     },

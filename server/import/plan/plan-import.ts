@@ -1,4 +1,10 @@
-import { FILTER_KINDS, type Filters, MAX_FILTER_ENTRIES, type Songbook } from '@/domain/filters';
+import {
+  type Category,
+  FILTER_KINDS,
+  type Filters,
+  MAX_FILTER_ENTRIES,
+  type Songbook,
+} from '@/domain/filters';
 import type { Queryable } from '@/server/database/pool';
 import { mapInSlices, yieldIfDue } from '@/server/import/event-loop';
 import { createMessage } from '@/server/import/messages';
@@ -82,6 +88,15 @@ async function planWrites(
   return writes;
 }
 
+/** A book can bring 180 categories, and the order of their first use means nothing to a reader. */
+function orderByName(categories: Category[]): Category[] {
+  const firstOrder = categories[0]?.order ?? 0;
+  const { compare } = new Intl.Collator('en');
+  return categories
+    .toSorted((left, right) => compare(left.name, right.name))
+    .map((category, index) => ({ ...category, order: firstOrder + index }));
+}
+
 /** Returns the drafted entries that are in use, so that a skipped hymn creates none. */
 function selectNewFilters(
   { lists }: FilterCatalog,
@@ -98,7 +113,7 @@ function selectNewFilters(
   return {
     songbooks,
     languages: lists.languages.newEntries.filter(isUsed),
-    categories: lists.categories.newEntries.filter(isUsed),
+    categories: orderByName(lists.categories.newEntries.filter(isUsed)),
   };
 }
 
