@@ -33,6 +33,7 @@ function createPhoneProject(platform) {
   };
 }
 
+// The Node and the phone projects need separate runs: a Jest worker remembers whether a file is ESM.
 export default {
   testTimeout: 60_000,
   projects: [

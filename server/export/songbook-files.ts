@@ -20,8 +20,8 @@ function createNameResolver(filters: Filters) {
       hymn;
     const categoryNames = hymn.categoryIds
       .flatMap((categoryId) => categories.get(categoryId) ?? [])
-      .sort((left, right) => left.order - right.order)
-      .map(({ name }) => name);
+      .map(({ name }) => name)
+      .sort();
     const details = { author, tune, meter, copyright, audioUrl, youtubeUrl };
     return {
       id,

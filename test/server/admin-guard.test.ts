@@ -88,5 +88,5 @@ test.each([
 
 test("no public list shows an admin's address or Google id", async () => {
   await fixture.admin.editHymn('hymn-1', { title: 'Dawn' });
-  expect(JSON.stringify(await fixture.reader.read('/hymns'))).not.toMatch(/@|stand-in/);
+  expect(JSON.stringify(await fixture.reader.readJson('/hymns'))).not.toMatch(/@|stand-in/);
 });

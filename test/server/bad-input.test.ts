@@ -6,7 +6,7 @@ const fixture = setUpTestServer();
 
 async function expectRefusal(response, status, error) {
   expectError(response, status, error);
-  expect((await fixture.reader.read('/meta')).version).toBe(1);
+  expect((await fixture.reader.readJson('/meta')).version).toBe(1);
 }
 
 test.each([

@@ -3,7 +3,7 @@ import { BOARD, expectError, setUpTestServer } from '@/test/support/test-server-
 const fixture = setUpTestServer();
 
 test('a new board reaches a device through the changes, without any hymn', async () => {
-  const since = await fixture.reader.read('/meta');
+  const since = await fixture.reader.readJson('/meta');
   await fixture.admin.saveBoard(BOARD);
   const { body } = await fixture.reader.getChanges(since);
   expect(body).toMatchObject({ boards: [BOARD], hymns: [], filters: null });
@@ -33,6 +33,6 @@ test('a save drops only the boards whose date and last save are both long past',
   await fixture.server.pool.query('UPDATE publications SET published_at = version');
   await fixture.admin.saveBoard({ ...BOARD, id: 'mistyped', date: '2002-01-06' });
   await fixture.admin.saveBoard(BOARD);
-  const boards = await fixture.reader.read('/boards');
+  const boards = await fixture.reader.readJson('/boards');
   expect(boards.map((board) => board.id)).toEqual(['mistyped', 'sunday', 'planned']);
 });

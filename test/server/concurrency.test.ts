@@ -65,12 +65,12 @@ test('twenty clients on two servers lose no hymn, no edit and no version', async
   const clients = Array.from({ length: CLIENT_COUNT }, (_, index) => runClient(index));
   const results = (await Promise.all(clients)).flat();
   const accepted = results.filter(({ status }) => status === 200);
-  const hymns = await fixture.reader.read('/hymns');
+  const hymns = await fixture.reader.readJson('/hymns');
 
   expect(results.filter(({ status }) => status >= 500)).toEqual([]);
   expect(new Set(hymns.map((hymn) => `${hymn.songbookId} ${hymn.number}`)).size).toBe(HYMN_COUNT);
   expect(new Set(accepted.map(({ body }) => body.meta.version)).size).toBe(accepted.length);
-  expect((await fixture.reader.read('/meta')).version).toBe(1 + accepted.length);
+  expect((await fixture.reader.readJson('/meta')).version).toBe(1 + accepted.length);
   const storedLines = hymns.flatMap((hymn) => hymn.lyrics.match(/<.*>/g) ?? []);
   expect(storedLines.sort()).toEqual(accepted.flatMap(({ line }) => line ?? []).sort());
 });
@@ -87,14 +87,14 @@ test('of two admins who save the same hymn, one is shown the text of the other',
 });
 
 test('an edit loaded before a swap does not put the old number back', async () => {
-  const [first, second] = await fixture.reader.read('/hymns');
+  const [first, second] = await fixture.reader.readJson('/hymns');
   await otherAdmin.moveHymns({ type: 'swap', songbookId: 'bay', ...planSwap(first, second) });
   const { body } = await fixture.admin.saveHymn({ ...first, title: 'Dawn' });
   expect(body.error).toMatchObject({ code: 'stale_state', current: { number: 2 } });
 });
 
 test('a swap planned before an edit keeps that edit', async () => {
-  const [first, second] = await fixture.reader.read('/hymns');
+  const [first, second] = await fixture.reader.readJson('/hymns');
   await fixture.admin.saveHymn({ ...first, title: 'Dawn' });
   await otherAdmin.moveHymns({ type: 'swap', songbookId: 'bay', ...planSwap(first, second) });
   expect(await fixture.admin.readJson('/hymns/hymn-1')).toMatchObject({ title: 'Dawn', number: 2 });

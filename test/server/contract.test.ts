@@ -43,16 +43,16 @@ describe.each([
   ])('GET %s gives anyone the list and its version', async (path, expectedBody) => {
     const { body, headers } = await reader.sendRequest('GET', path);
     expect(body).toMatchObject(expectedBody);
-    expect(headers.get(VERSION_HEADER)).toBe(formatVersionTag(await reader.read('/meta')));
+    expect(headers.get(VERSION_HEADER)).toBe(formatVersionTag(await reader.readJson('/meta')));
   });
 
   test('the catalog lists the hymns without their lyrics', async () => {
-    const expectedEntries = catalogEntrySchema.array().parse(await reader.read('/hymns'));
+    const expectedEntries = catalogEntrySchema.array().parse(await reader.readJson('/hymns'));
     expect(await admin.readJson('/catalog')).toEqual(expectedEntries);
   });
 
   test('the changes hold only what was written or deleted since a version', async () => {
-    const since = await reader.read('/meta');
+    const since = await reader.readJson('/meta');
     const { hymn } = (await admin.editHymn('hymn-1', { title: 'Dawn' })).body;
     const { meta } = (await admin.deleteHymn('hymn-2')).body;
     const expected = { meta, hymns: [hymn], deletedHymnIds: ['hymn-2'] };
@@ -69,7 +69,7 @@ describe.each([
   });
 
   test('the sign-in settings name the return page', async () => {
-    const config = authConfigSchema.parse(await reader.read('/auth/config'));
+    const config = authConfigSchema.parse(await reader.readJson('/auth/config'));
     expect(config.redirectUri).toBe(`${server.url}/auth/return`);
   });
 
@@ -183,9 +183,9 @@ describe.each([
 
   test('a board is listed until it is deleted', async () => {
     await admin.saveBoard(BOARD);
-    expect(await reader.read('/boards')).toEqual([{ ...BOARD, version: 2 }]);
+    expect(await reader.readJson('/boards')).toEqual([{ ...BOARD, version: 2 }]);
     await admin.sendRequest('DELETE', '/boards/sunday?baseVersion=2');
-    expect(await reader.read('/boards')).toEqual([]);
+    expect(await reader.readJson('/boards')).toEqual([]);
   });
 
   test('a stale save of a board is answered with the stored one', async () => {

@@ -75,7 +75,7 @@ test('readers get the previous version while a write is in progress', async () =
 });
 
 test('a hymn created and deleted since a version is not among its changes', async () => {
-  const since = await fixture.reader.read('/meta');
+  const since = await fixture.reader.readJson('/meta');
   await fixture.admin.saveHymn(buildHymn(6));
   await fixture.admin.deleteHymn('hymn-6');
   const { body } = await fixture.reader.getChanges(since);
@@ -83,7 +83,7 @@ test('a hymn created and deleted since a version is not among its changes', asyn
 });
 
 test('the changes hold 2,000 hymns, and more are left to the full download', async () => {
-  const since = await fixture.reader.read('/meta');
+  const since = await fixture.reader.readJson('/meta');
   await publishLibrary(fixture.server.pool, 2005);
   expect((await fixture.reader.getChanges(since)).body.hymns).toHaveLength(2000);
   await fixture.admin.deleteHymn('hymn-1');

@@ -42,7 +42,7 @@ async function readFilledSongbooks(pool) {
 
 describe.each(EXPORT_FORMATS)('an export as %s', (format) => {
   test('changes nothing when it is imported', async () => {
-    const meta = await fixture.reader.read('/meta');
+    const meta = await fixture.reader.readJson('/meta');
     const { body } = await client.importFiles(await client.exportFiles(`format=${format}`));
     expect(body).toMatchObject({ meta, counts: { unchanged: 4 } });
   });

@@ -8,7 +8,7 @@ const fixture = setUpTestServer();
 
 test('entries are listed by their order', async () => {
   await fixture.admin.editFilters({ categories: [{ ...MORNING, order: 5 }, HARVEST] });
-  const { categories } = await fixture.reader.read('/filters');
+  const { categories } = await fixture.reader.readJson('/filters');
   expect(categories.map((category) => category.name)).toEqual(['Harvest', 'Morning']);
 });
 

@@ -114,7 +114,7 @@ describe('a restore', () => {
 
 describe('retiring a songbook', () => {
   test('deletes it and its hymns in one version', async () => {
-    const since = await fixture.reader.read('/meta');
+    const since = await fixture.reader.readJson('/meta');
     await retireSongbook(2);
     const { body } = await fixture.reader.getChanges(since);
     expect(body.meta.version).toBe(2);

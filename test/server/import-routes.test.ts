@@ -17,7 +17,7 @@ beforeAll(async () => {
 });
 
 async function readVersion() {
-  return (await fixture.reader.read('/meta')).version;
+  return (await fixture.reader.readJson('/meta')).version;
 }
 
 describe('POST /imports/preview', () => {
@@ -185,9 +185,9 @@ describe('POST /imports', () => {
   });
 
   test('can be taken back as a whole', async () => {
-    const hymns = await fixture.reader.read('/hymns');
+    const hymns = await fixture.reader.readJson('/hymns');
     const { body } = await client.importFiles(formatSongbookFile([DAWN], NEW_SONGBOOK));
     await fixture.admin.revertVersion(body.meta.version);
-    expect(await fixture.reader.read('/hymns')).toEqual(hymns);
+    expect(await fixture.reader.readJson('/hymns')).toEqual(hymns);
   });
 });

@@ -11,14 +11,14 @@ const fixture = setUpTestServer(3);
 
 /** Returns the library without the fields that record when it was written. */
 async function readContent() {
-  const lists = await Promise.all(['/hymns', '/filters', '/boards'].map(fixture.reader.read));
+  const lists = await Promise.all(['/hymns', '/filters', '/boards'].map(fixture.reader.readJson));
   const omitStamps = (key, value) => (/^(version|updated)/.test(key) ? undefined : value);
   return JSON.parse(JSON.stringify(lists, omitStamps));
 }
 
 /** Adds a songbook with one hymn and changes "hymn-2", in one write. */
 async function importCarols() {
-  const filters = await fixture.reader.read('/filters');
+  const filters = await fixture.reader.readJson('/filters');
   await publishWrite(fixture.server.pool, async (transaction) => {
     await writeFilters(transaction, { ...filters, songbooks: [...filters.songbooks, CAROLS] });
     const carol = buildHymn(50, { songbookId: 'carols' });
@@ -101,7 +101,7 @@ test('taking back a rename keeps a later rename of another entry', async () => {
   await fixture.admin.editFilters({ categories: [dawn, HARVEST] });
   await fixture.admin.editFilters({ categories: [dawn, autumn] });
   await fixture.admin.revertVersion(2);
-  expect((await fixture.reader.read('/filters')).categories).toEqual([MORNING, autumn]);
+  expect((await fixture.reader.readJson('/filters')).categories).toEqual([MORNING, autumn]);
 });
 
 describe('a revert changes nothing and names the conflict if', () => {
