@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { type Hymn, type HymnInput, hymnSchema } from '@/domain/hymn';
+import { useShowToast } from '@/contexts/ToastContext';
+import { type Hymn, type HymnInput, hymnSchema, MAX_CATEGORIES_PER_HYMN } from '@/domain/hymn';
 import {
   createHymnFormValues,
   type HymnFormValues,
@@ -11,10 +12,13 @@ import {
   hymnFormValuesSchema,
 } from '@/domain/hymn-form';
 import { mergeFields } from '@/domain/merge';
+import { useErrorText } from '@/hooks/app/use-error-text';
 import { createRandomId } from '@/lib/random-id';
 import type { Draft } from '@/services/preferences/draft-schemas';
 import type { Refusal } from './use-admin-write';
 import { type DraftBase, useEditor } from './use-editor';
+
+const SELECT_FIELDS = ['songbookId', 'languageId', 'categoryIds'] as const;
 
 function createStoredBase(hymn: Hymn): DraftBase<HymnFormValues> {
   return { id: hymn.id, baseVersion: hymn.version, baseValues: createHymnFormValues(hymn) };
@@ -27,6 +31,8 @@ export function useHymnEditor(
   defaults: Partial<HymnInput>
 ) {
   const { t } = useTranslation();
+  const showToast = useShowToast();
+  const { describeCode } = useErrorText();
   const editor = useEditor(useRuntime().preferences.hymnDrafts, draftKey, () =>
     storedHymn
       ? createStoredBase(storedHymn)
@@ -56,6 +62,16 @@ export function useHymnEditor(
     updateDraft({ ...base, values: base.baseValues });
   });
   useEffect(() => adoptStoredHymn(storedHymn), [storedHymn]);
+
+  /** A text field with an error takes the focus and scrolls into view, which a select cannot. */
+  function announceSelectError() {
+    const field = SELECT_FIELDS.find((name) => form.getFieldState(name).invalid);
+    if (!field) return;
+    const code = form.getFieldState(field).error?.message ?? '';
+    showToast({
+      message: `${t(`fields.${field}`)}: ${describeCode(code, { max: MAX_CATEGORIES_PER_HYMN })}`,
+    });
+  }
 
   function handleSaveRefusal({ code, field, current }: Refusal): boolean {
     if (code === 'stale_state') {
@@ -90,10 +106,11 @@ export function useHymnEditor(
     });
   }
 
-  function saveDraft(saved: Draft<HymnFormValues>) {
+  async function saveDraft(saved: Draft<HymnFormValues>) {
     if (saved !== draft) form.reset(saved.values);
     updateDraft(saved);
-    return form.handleSubmit((input) => publishHymn(input, saved.baseVersion))();
+    await form.handleSubmit((input) => publishHymn(input, saved.baseVersion))();
+    announceSelectError();
   }
 
   return {
