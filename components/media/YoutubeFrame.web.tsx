@@ -37,9 +37,9 @@ export function YoutubeFrame({
 
     function handleMessage({ origin, source, data }: MessageEvent) {
       if (origin !== PLAYER_ORIGIN || source !== player) return;
-      clearInterval(handshakeTimer);
       const eventName = parseEventName(data);
       if (eventName === 'initialDelivery') {
+        clearInterval(handshakeTimer);
         postToPlayer({ event: 'command', func: 'addEventListener', args: ['onError'] });
       }
       reportEvent(eventName);

@@ -5,6 +5,7 @@ export async function answerForYoutube(page, { errorCode = 0 } = {}) {
   const loadedUrls = [];
   const body = `<!doctype html><html lang="en"><title>Player</title><body style="background:#000">
     <script>
+      parent.postMessage(JSON.stringify({ event: 'readyToListen' }), '*');
       addEventListener('message', ({ data, source, origin }) => {
         const { event, args } = JSON.parse(data);
         const sendReply = (message) => source.postMessage(JSON.stringify(message), origin);
