@@ -1,6 +1,6 @@
-import { fileURLToPath } from 'node:url';
 import type { Pool } from 'pg';
 import { ACCOUNTS } from '@/dev/google/accounts';
+import { SAMPLE_SONGBOOK_PATHS } from '@/dev/sample-songbooks';
 import { importOptionsSchema } from '@/domain/import-api';
 import { createYoutubeWatchUrl } from '@/domain/links';
 import { addAdmin } from '@/server/auth/admins';
@@ -14,7 +14,6 @@ import { readMeta } from '@/server/library/meta';
 import { publishVersion } from '@/server/library/publish';
 import { getTunePath } from './static-files';
 
-const SAMPLE_DIRECTORY = fileURLToPath(new URL('../songbooks', import.meta.url));
 /** Big Buck Bunny, the Blender Foundation's openly licensed film. */
 const SAMPLE_VIDEO_URL = createYoutubeWatchUrl('aqz-KE-bpKQ');
 
@@ -50,7 +49,7 @@ export async function seedDatabase(pool: Pool, origin: string, directories: stri
   if (paths.length > 0 && (isEmpty || (await hasNewSongbooks(pool, paths)))) {
     await importPaths(pool, paths);
   } else if (isEmpty) {
-    await importPaths(pool, [SAMPLE_DIRECTORY]);
+    await importPaths(pool, SAMPLE_SONGBOOK_PATHS);
     await addSampleMedia(pool, origin);
   }
 }

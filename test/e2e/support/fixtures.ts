@@ -1,11 +1,10 @@
 import { resolve } from 'node:path';
 import { test as base, expect } from '@playwright/test';
+import { SAMPLE_SONGBOOK_PATHS } from '@/dev/sample-songbooks';
 import { importPaths } from '@/server/import/run-import';
 import { startTestServer, type TestServer } from '@/test/support/test-server';
 import { AppDriver } from './app-driver';
 import { createRemoteAdmin } from './remote-admin';
-
-const SAMPLE_SONGBOOKS = ['songs-of-the-bay', 'cantos-del-camino', 'lieder-am-weg'];
 
 interface Fixtures {
   /** The real server with the production web build, on a throw-away copy of the sample songbooks. */
@@ -21,10 +20,7 @@ export const test = base.extend<Fixtures>({
     const server = await startTestServer({
       webDirectory: resolve(process.env.WEB_DIRECTORY ?? 'dist/web'),
     });
-    await importPaths(
-      server.pool,
-      SAMPLE_SONGBOOKS.map((name) => resolve(`dev/songbooks/${name}.json`))
-    );
+    await importPaths(server.pool, SAMPLE_SONGBOOK_PATHS);
     await provide(server);
     await server.stop();
   },
