@@ -34,6 +34,14 @@ export function usePagedAdminQuery<Page>(
   });
 }
 
+export function useAdminFilters() {
+  return useAdminQuery(['filters'], (api) => api.fetchFilters());
+}
+
+export function useAdminBoards() {
+  return useAdminQuery(['boards'], (api) => api.fetchBoards());
+}
+
 /** Each screen checks the version, and downloads the catalog only if that has changed. */
 export function useAdminLibrary() {
   const queryClient = useQueryClient();

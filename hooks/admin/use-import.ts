@@ -7,7 +7,7 @@ import { type ImportOptions, importOptionsSchema, type Resolution } from '@/doma
 import { useDebouncedValue } from '@/hooks/app/use-debounced-value';
 import type { PickedFile } from '@/lib/files';
 import { useAdminApi } from './use-admin-api';
-import { useAdminQuery } from './use-admin-query';
+import { useAdminFilters } from './use-admin-query';
 import { useAdminWrite } from './use-admin-write';
 import { useLeavePrompt } from './use-leave-prompt';
 
@@ -43,7 +43,7 @@ export function useImport(files: PickedFile[]) {
   const { publishWrite, isPublishing, failure } = useAdminWrite();
   const [options, setOptions] = useState(() => importOptionsSchema.parse({}));
   const [isPublished, setIsPublished] = useState(false);
-  const songbooks = useAdminQuery(['filters'], (api) => api.fetchFilters()).data?.songbooks ?? [];
+  const songbooks = useAdminFilters().data?.songbooks ?? [];
   const [targetId, setTargetId] = useState<string>();
   const hasDecisions =
     Object.keys({ ...options.resolutions, ...options.columnMappings }).length > 0;

@@ -11,7 +11,7 @@ import { ScrollPage } from '@/components/ui/ScrollPage';
 import { TextField } from '@/components/ui/TextField';
 import { findById } from '@/domain/arrays';
 import type { Board } from '@/domain/setlist';
-import { useAdminQuery } from '@/hooks/admin/use-admin-query';
+import { useAdminBoards } from '@/hooks/admin/use-admin-query';
 import { useBoardEditor } from '@/hooks/admin/use-board-editor';
 import { useDiffSections } from '@/hooks/admin/use-diff-sections';
 import { useToday } from '@/hooks/app/use-today';
@@ -20,7 +20,7 @@ import { layout } from '@/theme/layout';
 export function BoardEditorScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useAdminQuery(['boards'], (api) => api.fetchBoards());
+  const query = useAdminBoards();
   if (!query.data) return <AdminPendingScreen title={t('board.title')} query={query} />;
   return <BoardEditor key={id} draftKey={id} board={findById(query.data, id)} />;
 }

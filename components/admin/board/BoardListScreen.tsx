@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import type { Board } from '@/domain/setlist';
-import { useAdminQuery } from '@/hooks/admin/use-admin-query';
+import { useAdminBoards } from '@/hooks/admin/use-admin-query';
 import { NEW_DRAFT_KEY } from '@/hooks/admin/use-editor';
 import { useDateFormats } from '@/hooks/app/use-date-formats';
 import { useToday } from '@/hooks/app/use-today';
@@ -17,7 +17,7 @@ export function BoardListScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const { formatDay } = useDateFormats();
-  const query = useAdminQuery(['boards'], (api) => api.fetchBoards());
+  const query = useAdminBoards();
   if (!query.data) return <AdminPendingScreen title={t('board.title')} query={query} />;
 
   const renderBoards = (title: string, boards: Board[]) =>

@@ -13,7 +13,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import type { PublicationKind } from '@/domain/history-api';
-import { useAdminQuery, usePagedAdminQuery } from '@/hooks/admin/use-admin-query';
+import { useAdminFilters, usePagedAdminQuery } from '@/hooks/admin/use-admin-query';
 import { useDiffSections } from '@/hooks/admin/use-diff-sections';
 import { useHistoryActions } from '@/hooks/admin/use-history-actions';
 import { usePublicationText } from '@/hooks/admin/use-publication-text';
@@ -31,7 +31,7 @@ export function PublicationScreen() {
   const actions = useHistoryActions(version);
   const { incompleteRestore, isPublishing, restoreHymn } = actions;
   const [isConfirming, setIsConfirming] = useState(false);
-  const filtersQuery = useAdminQuery(['filters'], (api) => api.fetchFilters());
+  const filtersQuery = useAdminFilters();
   const query = usePagedAdminQuery(
     ['publication', params],
     (api, offset) => api.fetchPublication(version, { offset, hymnId: params.hymnId }),

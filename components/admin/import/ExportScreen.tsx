@@ -11,7 +11,7 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { EXPORT_FORMATS, type ExportFormat } from '@/domain/import-api';
 import { useAdminApi } from '@/hooks/admin/use-admin-api';
-import { useAdminQuery } from '@/hooks/admin/use-admin-query';
+import { useAdminFilters } from '@/hooks/admin/use-admin-query';
 import { useErrorText } from '@/hooks/app/use-error-text';
 import { saveFile } from '@/lib/files';
 
@@ -22,7 +22,7 @@ export function ExportScreen() {
   const { describeError } = useErrorText();
   const [songbookId, setSongbookId] = useState(params.songbookId);
   const [format, setFormat] = useState<ExportFormat>('json');
-  const query = useAdminQuery(['filters'], (api) => api.fetchFilters());
+  const query = useAdminFilters();
   const download = useMutation({
     async mutationFn() {
       const { fileName, bytes } = await callApi((api) =>
